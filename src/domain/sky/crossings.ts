@@ -20,12 +20,12 @@ function solve(track: Track, leg: Leg, height: number): number {
 	let x = early + ((late - early) * angle) / Math.PI;
 	let slope = (Math.PI * climb * Math.sin(angle)) / (2 * (late - early));
 	let miss = heightAt(track, x) - height;
-	for (let step = 0; step < 50; step++) {
+	for (let step = 0; step < 50 && Math.abs(miss) > 1e-12; step++) {
 		if (miss > 0 === startsAbove) early = x;
 		else late = x;
 		let next = x - miss / slope;
 		if (!(next >= early && next <= late)) next = (early + late) / 2;
-		if (miss === 0 || (step > 0 && Math.abs(next - x) < PRECISION)) return miss === 0 ? x : next;
+		if (step > 0 && Math.abs(next - x) < PRECISION) return next;
 		const nextMiss = heightAt(track, next) - height;
 		slope = (nextMiss - miss) / (next - x);
 		x = next;

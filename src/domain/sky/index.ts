@@ -1,9 +1,22 @@
 export { bodyPosition, type Body, type SkyPosition } from "./bodyPosition";
 export type { Crossings } from "./crossings";
+export { darkHours, type DarkHours, type NoDarkReason } from "./darkHours";
+export { allDay, dayLength, eventsInOrder, sunCurve, type CurvePoint, type SkyEvent } from "./daylight";
+export { goldenWindows, type GoldenKind, type GoldenWindow } from "./goldenWindows";
 export { horizonMatrix } from "./horizon";
+export {
+	dayPhase,
+	litSide,
+	nextPhase,
+	PHASE_NAMES,
+	type DayPhase,
+	type PhaseName,
+	type PrincipalPhase,
+} from "./moonCalendar";
 export { moonPhase, type MoonPhase } from "./moonPhase";
 export { PLANETS, type Planet } from "./planets";
 export { ALTITUDES, skyDay, type SkyDay } from "./skyDay";
 export { totalLength, type Span } from "./spans";
 export { SKY_YEARS } from "./time";
+export { calendarDay, isFarFromZone, standardOffset } from "./timeZone";
 export type { Matrix, Vector } from "./vectors";

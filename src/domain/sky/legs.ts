@@ -10,7 +10,8 @@ export type Leg = { from: number; to: number; fromHeight: number; toHeight: numb
 /**
  * When the body is highest or lowest around the transit at hour angle `transit`·π. Setting the derivative of Meeus 13.6
  * to zero gives sin H = δ′/H′ · (tan φ − tan δ cos H): near a pole that is hours from the meridian. Nearer still it has
- * no solution, and the point returned only cuts a leg in two.
+ * no solution, and the point returned only cuts a leg in two. (There the altitude also turns when the declination does,
+ * but that happens 18° or more from the horizon for the Moon and 23° for the Sun, clear of every event.)
  */
 function turningPoint(track: Track, transit: number): number {
 	const { hourAngle, declination } = track;

@@ -1,6 +1,6 @@
 import { DEGREE } from "./angles";
 import { DISTANCE_ROWS, LATITUDE_ROWS, LONGITUDE_ROWS, type MoonRow } from "./moonTables";
-import type { Motion, Term, Theory } from "./series";
+import { series, type Motion, type Term, type Theory } from "./series";
 import { DAYS_PER_CENTURY } from "./time";
 
 const MICRODEGREE = DEGREE / 1e6;
@@ -49,26 +49,20 @@ function waves(rows: readonly MoonRow[], unit: number, shift = motion(0)): Term[
 
 /** Meeus ch. 47, light time included. The waves after each table come from Venus, Jupiter and the Earth's bulge. */
 export const MOON: Theory = {
-	longitude: {
-		mean: MEAN_LONGITUDE,
-		terms: [
-			...waves(LONGITUDE_ROWS, MICRODEGREE),
-			wave(3958 * MICRODEGREE, [1, A1]),
-			wave(1962 * MICRODEGREE, [1, MEAN_LONGITUDE], [-1, FROM_NODE]),
-			wave(318 * MICRODEGREE, [1, A2]),
-		],
-	},
-	latitude: {
-		mean: motion(0),
-		terms: [
-			...waves(LATITUDE_ROWS, MICRODEGREE),
-			wave(-2235 * MICRODEGREE, [1, MEAN_LONGITUDE]),
-			wave(382 * MICRODEGREE, [1, A3]),
-			wave(175 * MICRODEGREE, [1, A1], [-1, FROM_NODE]),
-			wave(175 * MICRODEGREE, [1, A1], [1, FROM_NODE]),
-			wave(127 * MICRODEGREE, [1, MEAN_LONGITUDE], [-1, MOON_ANOMALY]),
-			wave(-115 * MICRODEGREE, [1, MEAN_LONGITUDE], [1, MOON_ANOMALY]),
-		],
-	},
-	distance: { mean: { start: 385_000.56, rate: 0, acceleration: 0 }, terms: waves(DISTANCE_ROWS, 0.001, motion(90)) },
+	longitude: series(MEAN_LONGITUDE, [
+		...waves(LONGITUDE_ROWS, MICRODEGREE),
+		wave(3958 * MICRODEGREE, [1, A1]),
+		wave(1962 * MICRODEGREE, [1, MEAN_LONGITUDE], [-1, FROM_NODE]),
+		wave(318 * MICRODEGREE, [1, A2]),
+	]),
+	latitude: series(motion(0), [
+		...waves(LATITUDE_ROWS, MICRODEGREE),
+		wave(-2235 * MICRODEGREE, [1, MEAN_LONGITUDE]),
+		wave(382 * MICRODEGREE, [1, A3]),
+		wave(175 * MICRODEGREE, [1, A1], [-1, FROM_NODE]),
+		wave(175 * MICRODEGREE, [1, A1], [1, FROM_NODE]),
+		wave(127 * MICRODEGREE, [1, MEAN_LONGITUDE], [-1, MOON_ANOMALY]),
+		wave(-115 * MICRODEGREE, [1, MEAN_LONGITUDE], [1, MOON_ANOMALY]),
+	]),
+	distance: series({ start: 385_000.56, rate: 0, acceleration: 0 }, waves(DISTANCE_ROWS, 0.001, motion(90))),
 };

@@ -1,6 +1,6 @@
 import { circleDegrees } from "./angles";
 import { MOON } from "./moon";
-import { sumSeries } from "./series";
+import { series, sumSeries } from "./series";
 import { SUN } from "./sun";
 import { dynamicalDays } from "./time";
 
@@ -12,7 +12,7 @@ export type MoonPhase = {
 };
 
 // The lit fraction hardly feels latitude or distance: these shortcuts cost it 0.01 of a percentage point.
-const ROUGH_LATITUDE = { mean: MOON.latitude.mean, terms: MOON.latitude.terms.slice(0, 4) };
+const ROUGH_LATITUDE = series(MOON.latitude.mean, MOON.latitude.terms.slice(0, 4));
 const DISTANCE_RATIO = MOON.distance.mean.start / SUN.distance.mean.start;
 
 /** As seen from the Earth's centre (Meeus 48.1 to 48.3). */

@@ -55,14 +55,22 @@ function eccentricAnomaly(meanAnomaly: number, eccentricity: number): number {
 	return anomaly;
 }
 
+/** Degrees by which Jupiter moves Saturn along its orbit: a least-squares fit to Astronomy Engine, 1900 to 2100. */
+function pullOnSaturn(t: number): number {
+	return 0.021 + 0.148 * t + 0.035 * t * t + 0.12 * Math.sin((101.1 + 589.76 * t) * DEGREE);
+}
+
 /** From the Sun, in kilometres (Meeus ch. 33). */
-function heliocentric(orbit: Orbit, days: number): Vector {
-	const now = ([atJ2000, perCentury]: Element) => atJ2000 + (perCentury * days) / DAYS_PER_CENTURY;
+function heliocentric(body: keyof typeof ORBITS, days: number): Vector {
+	const orbit = ORBITS[body];
+	const centuries = days / DAYS_PER_CENTURY;
+	const now = ([atJ2000, perCentury]: Element) => atJ2000 + perCentury * centuries;
+	const longitude = (now(orbit.longitude) + (body === "saturn" ? pullOnSaturn(centuries) : 0)) * DEGREE;
 	const axis = now(orbit.axis) * KILOMETRES_PER_AU;
 	const eccentricity = now(orbit.eccentricity);
 	const perihelion = now(orbit.perihelion) * DEGREE;
 	const node = now(orbit.node) * DEGREE;
-	const anomaly = eccentricAnomaly(now(orbit.longitude) * DEGREE - perihelion, eccentricity);
+	const anomaly = eccentricAnomaly(longitude - perihelion, eccentricity);
 	const inOrbit: Vector = [
 		axis * (Math.cos(anomaly) - eccentricity),
 		axis * Math.sqrt(1 - eccentricity ** 2) * Math.sin(anomaly),
@@ -76,6 +84,6 @@ function heliocentric(orbit: Orbit, days: number): Vector {
  * for light time and aberration together (Meeus ch. 33).
  */
 export function planetVector(planet: Planet, days: number): Vector {
-	const at = (when: number) => subtract(heliocentric(ORBITS[planet], when), heliocentric(ORBITS.earth, when));
+	const at = (when: number) => subtract(heliocentric(planet, when), heliocentric("earth", when));
 	return at(days - Math.hypot(...at(days)) / LIGHT_KILOMETRES_PER_DAY);
 }

@@ -18,10 +18,10 @@ export function spansBelow({ rise, set, startsAbove }: Crossings, { start, end }
 /** The time that two ordered lists share. */
 export function overlaps(these: readonly Span[], those: readonly Span[]): Span[] {
 	const shared: Span[] = [];
-	for (const one of these) {
-		for (const other of those) {
-			const start = Math.max(one.start, other.start);
-			const end = Math.min(one.end, other.end);
+	for (let i = 0; i < these.length; i++) {
+		for (let j = 0; j < those.length; j++) {
+			const start = Math.max(these[i]!.start, those[j]!.start);
+			const end = Math.min(these[i]!.end, those[j]!.end);
 			if (start < end) shared.push({ start, end });
 		}
 	}

@@ -1,5 +1,5 @@
 import { ARCSECOND } from "./angles";
-import type { Term, Theory } from "./series";
+import { series, type Term, type Theory } from "./series";
 import { DAYS_PER_CENTURY } from "./time";
 
 export const KILOMETRES_PER_AU = 149_597_870.7;
@@ -40,21 +40,20 @@ function growingWave(row: Row): Term {
 
 /** The Sun lies opposite the Earth's heliocentric place (Meeus ch. 25). Its latitude, about 1″ at most, is left out. */
 export const SUN: Theory = {
-	longitude: {
-		mean: {
+	longitude: series(
+		{
 			start: 1.75347046 + Math.PI - ABERRATION,
 			rate: 6283.31966747 / MILLENNIUM,
 			acceleration: 0.00052919 / MILLENNIUM ** 2,
 		},
-		terms: [
+		[
 			...LONGITUDE_ROWS.map((row) => wave(row)),
 			...GROWING_LONGITUDE_ROWS.map(growingWave),
 			wave(DISTANCE_ROW, ABERRATION),
 		],
-	},
-	latitude: { mean: { start: 0, rate: 0, acceleration: 0 }, terms: [] },
-	distance: {
-		mean: { start: 1.00013989 * KILOMETRES_PER_AU, rate: 0, acceleration: 0 },
-		terms: [wave(DISTANCE_ROW, KILOMETRES_PER_AU)],
-	},
+	),
+	latitude: series({ start: 0, rate: 0, acceleration: 0 }, []),
+	distance: series({ start: 1.00013989 * KILOMETRES_PER_AU, rate: 0, acceleration: 0 }, [
+		wave(DISTANCE_ROW, KILOMETRES_PER_AU),
+	]),
 };

@@ -1,0 +1,27 @@
+import { addDays } from "date-fns/addDays";
+import { startOfDay } from "date-fns/startOfDay";
+import type { Place } from "../place";
+import type { Span } from "./spans";
+
+/** Hours by which standard time leads the Sun inside real zones: from eastern India and China to western Alaska. */
+const USUAL_LEAD = { least: -1.5, most: 2.5 };
+
+/** The device's calendar day that holds the time. It lasts 23 or 25 hours when the clocks change. */
+export function calendarDay(time: number | Date): Span {
+	const start = startOfDay(time);
+	return { start: start.getTime(), end: startOfDay(addDays(start, 1)).getTime() };
+}
+
+/** Hours by which the device's zone is ahead of UTC in that year, summer time aside. */
+export function standardOffset(time: number): number {
+	const year = new Date(time).getFullYear();
+	const offsetIn = (month: number) => -new Date(year, month, 1).getTimezoneOffset() / 60;
+	return Math.min(offsetIn(0), offsetIn(6));
+}
+
+/** Judged by longitude alone. Whole days do not count, so Kiritimati, at 157° W, is at home in UTC+14. */
+export function isFarFromZone(place: Place, standardOffsetHours: number): boolean {
+	const difference = standardOffsetHours - place.longitude / 15;
+	const lead = difference - 24 * Math.round(difference / 24);
+	return lead < USUAL_LEAD.least || lead > USUAL_LEAD.most;
+}
