@@ -1,0 +1,32 @@
+import * as v from "valibot";
+import { id, identity, requiredText, wholeNumber } from "./fields";
+import { MAX_TRIP_DAYS } from "./trip";
+
+export const SLOTS = ["breakfast", "lunch", "dinner", "snack"] as const;
+export type Slot = (typeof SLOTS)[number];
+
+export const UNITS = ["g", "kg", "ml", "l", "oz", "lb", "floz", "pcs", "cup", "tbsp", "tsp", "none"] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const quantity = v.pipe(v.number(), v.finite(), v.gtValue(0));
+
+export const mealSchema = v.object({
+	...identity,
+	tripId: id,
+	dayIndex: wholeNumber(0, MAX_TRIP_DAYS - 1),
+	slot: v.picklist(SLOTS),
+	title: requiredText(60),
+});
+export type Meal = v.InferOutput<typeof mealSchema>;
+
+export const ingredientSchema = v.object({
+	...identity,
+	/** Its meal's trip, so that a trip's ingredients are stored and read together. */
+	tripId: id,
+	mealId: id,
+	name: requiredText(60),
+	quantity: v.optional(quantity),
+	unit: v.picklist(UNITS),
+	sortOrder: wholeNumber(0),
+});
+export type Ingredient = v.InferOutput<typeof ingredientSchema>;

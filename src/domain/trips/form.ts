@@ -1,0 +1,44 @@
+import * as v from "valibot";
+import { isDay } from "../calendar";
+import { blankAsAbsent, typedPlace } from "../records/fields";
+import { MAX_TRIP_DAYS, tripSchema } from "../records/trip";
+import { tripDays, type TripDates } from "./status";
+
+const { name, campground, siteNumber, confirmation, notes } = tripSchema.entries;
+
+/** A blank departure means the arrival day. */
+export function datesOf({ arrivalDate, departureDate }: TripDates): TripDates {
+	return { arrivalDate, departureDate: departureDate || arrivalDate };
+}
+
+/** What is wrong with a trip's departure, as an error message. */
+export function departureProblem(dates: TripDates): string | undefined {
+	const days = tripDays(datesOf(dates));
+	if (days < 1) return "departureBeforeArrival";
+	return days > MAX_TRIP_DAYS ? `tripTooLong:${MAX_TRIP_DAYS}` : undefined;
+}
+
+export const tripFormSchema = v.pipe(
+	v.object({
+		name,
+		campground,
+		arrivalDate: v.pipe(v.string(), v.check(isDay, "arrivalRequired")),
+		departureDate: v.union([v.literal(""), tripSchema.entries.departureDate], "dateRequired"),
+		siteNumber: blankAsAbsent(siteNumber.wrapped),
+		confirmation: blankAsAbsent(confirmation.wrapped),
+		place: typedPlace,
+		notes: blankAsAbsent(notes.wrapped),
+	}),
+	v.forward(
+		v.partialCheck(
+			[["arrivalDate"], ["departureDate"]],
+			(dates) => !departureProblem(dates),
+			(issue) => departureProblem(issue.input) ?? "",
+		),
+		["departureDate"],
+	),
+	v.transform((values) => ({ ...values, ...datesOf(values) })),
+);
+
+export type TripFormInput = v.InferInput<typeof tripFormSchema>;
+export type TripValues = v.InferOutput<typeof tripFormSchema>;

@@ -1,0 +1,20 @@
+import type { Trip } from "../records/trip";
+import { searchBy } from "../search";
+import type { Phase } from "./status";
+
+export type TripSection = { key: "active" | "upcoming" | "completed"; data: readonly Trip[] };
+
+const search = searchBy<Trip>((trip) => `${trip.name} ${trip.campground} ${trip.arrivalDate.slice(0, 4)}`);
+
+/** The Trips list. Ended trips stay at the top of Active until they are marked completed. */
+export function tripSections(
+	{ ended, atCamp, upcoming, completed }: Record<Phase, Trip[]>,
+	query: string,
+): TripSection[] {
+	const sections: TripSection[] = [
+		{ key: "active", data: search([...ended, ...atCamp], query) },
+		{ key: "upcoming", data: search(upcoming, query) },
+		{ key: "completed", data: search(completed, query) },
+	];
+	return sections.filter(({ data }) => data.length > 0);
+}
