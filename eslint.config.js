@@ -13,7 +13,7 @@ const MAY_IMPORT = {
 	i18n: ["domain"],
 	device: ["domain", "services"],
 	store: ["domain", "services", "content"],
-	components: ["domain", "services", "content", "theme", "i18n", "store"],
+	components: ["domain", "services", "content", "theme", "i18n", "store", "types"],
 	screens: ["domain", "services", "content", "theme", "i18n", "store", "components", "types"],
 	navigation: ["domain", "services", "content", "theme", "i18n", "store", "components", "types", "screens"],
 	types: ["domain"],

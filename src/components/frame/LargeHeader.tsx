@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { layout, space, TOUCH_SIZE } from "../../theme";
+import AppText from "../AppText";
+
+type Props = { title: string; /** The round plus, or other controls. */ children?: ReactNode };
+
+/** The head of a main tab. */
+export default function LargeHeader({ title, children }: Props): ReactNode {
+	const paddingTop = useSafeAreaInsets().top + space.md;
+	return (
+		<View style={[styles.header, { paddingTop }]}>
+			<View style={styles.title}>
+				<AppText role="heading" variant="hero">
+					{title}
+				</AppText>
+			</View>
+			{children}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { ...layout.column, ...layout.row, gap: space.xs, paddingHorizontal: space.md, paddingBottom: space.sm },
+	title: { ...layout.fill, justifyContent: "center", minHeight: TOUCH_SIZE, paddingLeft: space.xs },
+});

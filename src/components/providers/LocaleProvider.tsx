@@ -1,0 +1,33 @@
+import { useCalendars, useLocales } from "expo-localization";
+import { useMemo, type ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
+import { preferredLanguage } from "../../domain/language";
+import { createI18n } from "../../i18n";
+import { createFormat } from "../../i18n/format";
+import { LocaleContext } from "../../i18n/locale";
+import { useSetting, useToday } from "../../store/hooks";
+
+type Props = { children: ReactNode };
+
+export default function LocaleProvider({ children }: Props): ReactNode {
+	const locales = useLocales();
+	const [{ firstWeekday, uses24hourClock }] = useCalendars();
+	const today = useToday();
+	const region = locales[0].regionCode || undefined;
+	const language = useSetting("language") ?? preferredLanguage(locales.map((locale) => locale.languageTag));
+	const units = useSetting("units") ?? (region === "US" ? "imperial" : "metric");
+	const tag = region ? `${language}-${region}` : language;
+	// The phone counts weekdays from 1, for Sunday.
+	const weekStart = (firstWeekday ?? 1) - 1;
+
+	const i18n = useMemo(() => createI18n(tag), [tag]);
+	const locale = useMemo(
+		() => ({ language, region, units, weekStart, format: createFormat({ tag, today, uses24hourClock }) }),
+		[language, region, units, weekStart, tag, today, uses24hourClock],
+	);
+	return (
+		<I18nextProvider i18n={i18n}>
+			<LocaleContext value={locale}>{children}</LocaleContext>
+		</I18nextProvider>
+	);
+}

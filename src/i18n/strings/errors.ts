@@ -1,0 +1,43 @@
+import { defineStrings } from "../defineStrings";
+
+export const errors = defineStrings({
+	en: {
+		invalid: "Check this field.",
+		nameRequired: "Enter a name.",
+		tooLong: "Too long: use at most {{limit, number}} characters.",
+		dateRequired: "Choose a date.",
+		arrivalRequired: "Choose an arrival date.",
+		departureBeforeArrival: "Departure must be on or after arrival.",
+		tripTooLong: "A trip can last at most {{limit}} days.",
+		coordinatesUnreadable: "Enter a latitude and a longitude, like 45.58 N 78.51 W.",
+		coordinatesAmbiguous: "A comma could be a decimal mark here. Put a space between the latitude and the longitude.",
+		latitudeRange: "Latitude must be between −90 and 90.",
+		longitudeRange: "Longitude must be between −180 and 180.",
+	},
+	fr: {
+		invalid: "Vérifiez ce champ.",
+		nameRequired: "Saisissez un nom.",
+		tooLong: "Trop long : {{limit, number}} caractères au plus.",
+		dateRequired: "Choisissez une date.",
+		arrivalRequired: "Choisissez une date d’arrivée.",
+		departureBeforeArrival: "Le départ ne peut pas précéder l’arrivée.",
+		tripTooLong: "Un séjour dure {{limit}} jours au plus.",
+		coordinatesUnreadable: "Saisissez une latitude et une longitude, comme 45,58 N 78,51 O.",
+		coordinatesAmbiguous: "Ici, la virgule peut être décimale. Séparez la latitude et la longitude par une espace.",
+		latitudeRange: "La latitude doit être comprise entre −90 et 90.",
+		longitudeRange: "La longitude doit être comprise entre −180 et 180.",
+	},
+	es: {
+		invalid: "Revisa este campo.",
+		nameRequired: "Escribe un nombre.",
+		tooLong: "Demasiado largo: usa {{limit, number}} caracteres como máximo.",
+		dateRequired: "Elige una fecha.",
+		arrivalRequired: "Elige la fecha de llegada.",
+		departureBeforeArrival: "La salida no puede ser anterior a la llegada.",
+		tripTooLong: "Un viaje puede durar {{limit}} días como máximo.",
+		coordinatesUnreadable: "Escribe una latitud y una longitud, como 45.58 N 78.51 O.",
+		coordinatesAmbiguous: "Aquí la coma podría ser decimal. Separa la latitud y la longitud con un espacio.",
+		latitudeRange: "La latitud debe estar entre −90 y 90.",
+		longitudeRange: "La longitud debe estar entre −180 y 180.",
+	},
+});

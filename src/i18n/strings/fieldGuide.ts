@@ -1,0 +1,3 @@
+import { defineStrings } from "../defineStrings";
+
+export const fieldGuide = defineStrings({ en: {}, fr: {}, es: {} });

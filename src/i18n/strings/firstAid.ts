@@ -1,0 +1,3 @@
+import { defineStrings } from "../defineStrings";
+
+export const firstAid = defineStrings({ en: {}, fr: {}, es: {} });

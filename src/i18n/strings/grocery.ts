@@ -1,0 +1,3 @@
+import { defineStrings } from "../defineStrings";
+
+export const grocery = defineStrings({ en: {}, fr: {}, es: {} });

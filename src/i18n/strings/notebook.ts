@@ -1,0 +1,3 @@
+import { defineStrings } from "../defineStrings";
+
+export const notebook = defineStrings({ en: {}, fr: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineStrings } from "../defineStrings";
+
+export const sky = defineStrings({ en: {}, fr: {}, es: {} });

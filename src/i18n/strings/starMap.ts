@@ -1,0 +1,3 @@
+import { defineStrings } from "../defineStrings";
+
+export const starMap = defineStrings({ en: {}, fr: {}, es: {} });

@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Trip } from "../domain/records/trip";
+
+export type MainRoutes = { Home: undefined; Trips: undefined; Checklists: undefined; FirstAid: undefined };
+
+export type TripRoutes = { Overview: undefined; Packing: undefined; Meals: undefined; Grocery: undefined };
+
+export type RootRoutes = {
+	Main: NavigatorScreenParams<MainRoutes> | undefined;
+	Trip: { tripId: string; tab?: keyof TripRoutes };
+	/** With `repeats`, a new trip to the same place as that one. */
+	TripEditor: { tripId?: string; repeats?: string } | undefined;
+	ChecklistDetail: { checklistId: string };
+	FirstAidTopic: { topicId: string };
+	CallForHelp: undefined;
+	Settings: undefined;
+	Premium: undefined;
+	FieldGuide: undefined;
+	SpeciesDetail: { speciesId: string };
+	SkyTimes: { tripId?: string } | undefined;
+	StarMap: undefined;
+	Notebook: undefined;
+	NotebookEntry: { entryId: string };
+	NotebookEditor: { entryId?: string } | undefined;
+};
+
+export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>;
+export type RootNavigation = NativeStackNavigationProp<RootRoutes>;
+export type TripTabProps = { trip: Trip };
