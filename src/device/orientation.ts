@@ -1,0 +1,3 @@
+import type { OrientationService } from "../services/orientation";
+
+export const deviceOrientation: OrientationService = {};

@@ -1,0 +1,3 @@
+import type { PhotoService } from "../services/photos";
+
+export const devicePhotos: PhotoService = {};

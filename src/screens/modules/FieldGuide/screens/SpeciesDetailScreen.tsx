@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export default function SpeciesDetailScreen(): ReactNode {
+	return null;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import type { TripTabProps } from "../../../../types/navigation";
+
+export default function MealPlanScreen(_props: TripTabProps): ReactNode {
+	return null;
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import AppText from "../../../../components/AppText";
+import Badge from "../../../../components/Badge";
+import Card from "../../../../components/Card";
+import Header from "../../../../components/frame/Header";
+import Screen from "../../../../components/frame/Screen";
+import ScrollPage from "../../../../components/frame/ScrollPage";
+import RowsCard from "../../../../components/RowsCard";
+import CampScene from "../../../../components/scene/CampScene";
+import ToolOrb from "../../../../components/ToolOrb";
+import { PREMIUM_TOOLS } from "../../../../components/tools";
+import { useAll, useSetting } from "../../../../store/hooks";
+import { layout, palettes, premiumColors, space } from "../../../../theme";
+import PurchasePanel from "../components/PurchasePanel";
+
+/** On a screen shorter than this, pinned buttons would leave too little to read. */
+const PIN_FROM_HEIGHT = 600;
+
+export default function PremiumScreen(): ReactNode {
+	const { t } = useTranslation();
+	const { height, fontScale } = useWindowDimensions();
+	const owned = useSetting("premiumOwned");
+	const entries = useAll("entries").length;
+	const pinned = height / fontScale >= PIN_FROM_HEIGHT;
+	return (
+		<Screen
+			header={<Header title={t("screens.Premium")} />}
+			footer={
+				pinned && (
+					<View style={styles.footer}>
+						<PurchasePanel />
+					</View>
+				)
+			}
+		>
+			<ScrollPage tabIndex={0}>
+				<Card style={styles.hero}>
+					<CampScene scenery={palettes.nighthike.scene} viewBox="280 70 660 204" />
+					<AppText variant="title" style={styles.headline}>
+						{t("premium.headline")}
+					</AppText>
+				</Card>
+				<RowsCard>
+					{PREMIUM_TOOLS.map((tool) => (
+						<View key={tool.route} style={styles.tool}>
+							<ToolOrb tool={tool} size={40} />
+							<View style={layout.fill}>
+								<AppText variant="strong">{t(`screens.${tool.route}`)}</AppText>
+								<AppText variant="small" tone="muted">
+									{t(`premium.tools.${tool.route}`)}
+								</AppText>
+								{tool.route === "Notebook" && !owned && entries > 0 && (
+									<View style={styles.waiting}>
+										<Badge tone="highlight" label={t("premium.waiting", { count: entries })} />
+									</View>
+								)}
+							</View>
+						</View>
+					))}
+				</RowsCard>
+				{!pinned && <PurchasePanel />}
+			</ScrollPage>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	hero: { minHeight: 184, backgroundColor: premiumColors.sky, overflow: "hidden" },
+	headline: { color: premiumColors.star, maxWidth: 220 },
+	tool: { ...layout.row, gap: space.row, paddingVertical: space.row },
+	waiting: { flexDirection: "row", marginTop: 6 },
+	footer: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

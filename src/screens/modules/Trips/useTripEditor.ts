@@ -1,0 +1,87 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useLeaveGuard } from "../../../components/forms/useLeaveGuard";
+import { useDialogs } from "../../../components/overlays/useDialogs";
+import { useServices } from "../../../components/providers/useServices";
+import { shiftDay } from "../../../domain/calendar";
+import { placeOf } from "../../../domain/place";
+import type { Trip } from "../../../domain/records/trip";
+import { deleteTrip } from "../../../domain/trips/delete";
+import { tripFormSchema, type TripFormInput, type TripValues } from "../../../domain/trips/form";
+import { rescheduleChange } from "../../../domain/trips/reschedule";
+import { saveTrip } from "../../../domain/trips/save";
+import type { Format } from "../../../i18n/format";
+import { useFormat } from "../../../i18n/locale";
+import { commit, query } from "../../../store/commit";
+import { useAppDispatch, useRecord } from "../../../store/hooks";
+import type { ScreenProps } from "../../../types/navigation";
+
+export type TripForm = UseFormReturn<TripFormInput, unknown, TripValues>;
+
+type TripEditor = { id: string; isNew: boolean; form: TripForm; save(): Promise<void>; remove(): Promise<void> };
+
+/** A repeated trip lends its place; its dates and booking belong to it alone. */
+function startingValues(trip: Trip | undefined, repeated: Trip | undefined, format: Format): TripFormInput {
+	const source = trip ?? repeated;
+	const place = source && placeOf(source);
+	return {
+		name: source?.name ?? "",
+		campground: source?.campground ?? "",
+		siteNumber: source?.siteNumber ?? "",
+		place: place ? format.place(place, 6) : "",
+		notes: source?.notes ?? "",
+		arrivalDate: trip?.arrivalDate ?? "",
+		departureDate: trip?.departureDate ?? "",
+		confirmation: trip?.confirmation ?? "",
+	};
+}
+
+export function useTripEditor({ navigation, route: { params } }: ScreenProps<"TripEditor">): TripEditor {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const dialogs = useDialogs();
+	const dispatch = useAppDispatch();
+	const { newId } = useServices();
+	const [id] = useState(() => params?.tripId ?? newId());
+	const trip = useRecord("trips", params?.tripId);
+	const repeated = useRecord("trips", params?.repeats);
+	const form: TripForm = useForm({
+		resolver: valibotResolver(tripFormSchema),
+		defaultValues: startingValues(trip, repeated, format),
+	});
+	const leave = useLeaveGuard(form.formState.isDirty);
+
+	const mayDropMeals = async (before: Trip, values: TripValues): Promise<boolean> => {
+		const meals = await dispatch(query((records) => rescheduleChange(records, before, values).remove?.meals ?? []));
+		if (!meals?.length) return meals !== undefined;
+		return dialogs.confirm({
+			title: t("tripEditor.dropTitle", { count: meals.length }),
+			message: t("tripEditor.dropMessage"),
+			lines: meals.map(({ dayIndex, slot, title }) =>
+				[format.day(shiftDay(before.arrivalDate, dayIndex), "medium"), t(`meals.slots.${slot}`), title].join(" · "),
+			),
+			confirm: t("tripEditor.dropConfirm"),
+			destructive: true,
+		});
+	};
+
+	const save = form.handleSubmit(async (values) => {
+		if (trip && !(await mayDropMeals(trip, values))) return;
+		if (!(await dispatch(commit(saveTrip({ id, values, repeats: repeated?.id }))))) return;
+		leave(() => (trip ? navigation.goBack() : navigation.replace("Trip", { tripId: id })));
+	});
+
+	const remove = async (): Promise<void> => {
+		const agreed = await dialogs.confirm({
+			title: t("tripEditor.deleteTitle", { name: trip?.name ?? "" }),
+			message: t("tripEditor.deleteMessage"),
+			confirm: t("common.delete"),
+			destructive: true,
+		});
+		if (agreed && (await dispatch(commit(deleteTrip(id))))) leave(() => navigation.popToTop());
+	};
+
+	return { id, isNew: !params?.tripId, form, save, remove };
+}
