@@ -1,0 +1,3 @@
+import type { ArchiveService } from "../../src/services/archive";
+
+export const browserArchive: ArchiveService = {};

@@ -1,0 +1,5 @@
+import type { PhotoService } from "../../src/services/photos";
+
+export async function browserPhotos(_query: URLSearchParams): Promise<PhotoService> {
+	return {};
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from "@playwright/test";
+import { launchOptions, PHONE } from "./test/helpers/browser";
+
+export default defineConfig({
+	testDir: "test/e2e",
+	fullyParallel: true,
+	forbidOnly: !!process.env.CI,
+	workers: "75%",
+	reporter: "line",
+	timeout: 120_000,
+	expect: { timeout: 15_000 },
+	use: { ...PHONE, actionTimeout: 30_000, launchOptions: launchOptions(), screenshot: "only-on-failure" },
+});

@@ -1,0 +1,35 @@
+import type { Camper } from "../helpers/camper";
+
+const inFull = new Intl.DateTimeFormat("en-US", { dateStyle: "full", timeZone: "UTC" });
+
+/** Opens a date field's calendar, turns to the day's month and taps the day. */
+export async function pickDay(app: Camper, field: string, day: string): Promise<void> {
+	await app.tap(new RegExp(`^${field}`));
+	const shown = new Date(`1 ${await app.role("heading", /^\w+ \d{4}$/).innerText()} UTC`);
+	const wanted = new Date(day);
+	const turns = (wanted.getUTCFullYear() - shown.getUTCFullYear()) * 12 + wanted.getUTCMonth() - shown.getUTCMonth();
+	for (let turn = 0; turn < Math.abs(turns); turn++) await app.tap(turns > 0 ? "Next month" : "Previous month");
+	await app.tap(inFull.format(wanted));
+}
+
+/** Fills in a new trip from Home, and leaves the editor open. `fields` are typed by label. */
+export async function draftTrip(
+	app: Camper,
+	name: string,
+	arrival: string,
+	departure?: string,
+	fields: Record<string, string> = {},
+): Promise<void> {
+	await app.tap("Create trip");
+	for (const [label, text] of Object.entries({ "Trip name": name, ...fields })) await app.type(label, text);
+	await pickDay(app, "Arrival date", arrival);
+	if (departure) await pickDay(app, "Departure date", departure);
+}
+
+/** Makes a trip from Home, and ends on its Overview. */
+export async function createTrip(...args: Parameters<typeof draftTrip>): Promise<void> {
+	const [app] = args;
+	await draftTrip(...args);
+	await app.tap("Save");
+	await app.role("tab", "Overview").waitFor();
+}

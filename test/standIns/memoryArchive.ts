@@ -1,0 +1,5 @@
+import type { ArchiveService } from "../../src/services/archive";
+
+export function memoryArchive(): ArchiveService {
+	return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoService } from "../../src/services/photos";
+
+export function memoryPhotos(): PhotoService {
+	return {};
+}
