@@ -10,6 +10,7 @@ import type { StorageService } from "../services/storage";
 import { noticeSlice } from "./notice";
 import { Database } from "./persistence/database";
 import { recordsReducer } from "./records";
+import { skyPlaceSlice } from "./skyPlace";
 import { storageSlice } from "./storageStatus";
 import { todaySlice } from "./today";
 
@@ -18,6 +19,7 @@ const reducer = combineReducers({
 	storage: storageSlice.reducer,
 	today: todaySlice.reducer,
 	notice: noticeSlice.reducer,
+	skyPlace: skyPlaceSlice.reducer,
 });
 
 type Extra = { database: Database; newId: () => string };

@@ -1,3 +1,85 @@
 import { defineStrings } from "../defineStrings";
 
-export const sky = defineStrings({ en: {}, fr: {}, es: {} });
+export const sky = defineStrings({
+	en: {
+		place: {
+			change: "Change location",
+			gps: "GPS, {{age}}",
+			lastKnown: "Last known position, {{age}}",
+			searching: "Looking for GPS…",
+			denied: "Location is not allowed",
+			none: "No GPS fix",
+			manual: "Entered manually",
+			advice: {
+				searching: "This can take 30 seconds. You can also enter coordinates or use a trip’s campground.",
+				denied: "Enter coordinates, use a trip’s campground, or allow location in system settings.",
+				none: "GPS needs location turned on and open sky. You can also enter coordinates or use a trip’s campground.",
+			},
+			retry: "Try GPS again",
+			useGps: "Use GPS",
+			gpsOffline: "Works without a connection",
+			useTrip: "Use trip campground",
+			allTrips: "All trips with coordinates",
+			noTrips: "No trip has coordinates yet. Edit a trip to add its location.",
+			search: "Search trips",
+			noMatch: "No trip with coordinates matches. Try another word.",
+			coordinates: "Latitude and longitude",
+			useCoordinates: "Use these coordinates",
+		},
+	},
+	fr: {
+		place: {
+			change: "Changer de position",
+			gps: "GPS, {{age}}",
+			lastKnown: "Dernière position connue, {{age}}",
+			searching: "Recherche du GPS…",
+			denied: "Localisation non autorisée",
+			none: "Aucun signal GPS",
+			manual: "Saisie manuelle",
+			advice: {
+				searching:
+					"Cela peut prendre 30 secondes. Vous pouvez aussi saisir des coordonnées ou choisir le camping d’un séjour.",
+				denied:
+					"Saisissez des coordonnées, choisissez le camping d’un séjour ou autorisez la localisation dans les réglages.",
+				none: "Activez la localisation et placez-vous à ciel ouvert, ou bien saisissez des coordonnées ou choisissez un séjour.",
+			},
+			retry: "Relancer le GPS",
+			useGps: "Utiliser le GPS",
+			gpsOffline: "Fonctionne sans connexion",
+			useTrip: "Utiliser le camping du séjour",
+			allTrips: "Tous les séjours localisés",
+			noTrips: "Aucun séjour n’a encore de coordonnées. Modifiez un séjour pour ajouter sa position.",
+			search: "Rechercher un séjour",
+			noMatch: "Aucun séjour localisé ne correspond. Essayez un autre mot.",
+			coordinates: "Latitude et longitude",
+			useCoordinates: "Utiliser ces coordonnées",
+		},
+	},
+	es: {
+		place: {
+			change: "Cambiar ubicación",
+			gps: "GPS, {{age}}",
+			lastKnown: "Última posición conocida, {{age}}",
+			searching: "Buscando señal GPS…",
+			denied: "Ubicación no permitida",
+			none: "Sin señal GPS",
+			manual: "Ubicación manual",
+			advice: {
+				searching: "Puede tardar 30 segundos. También puedes escribir unas coordenadas o usar el camping de un viaje.",
+				denied:
+					"Escribe unas coordenadas, usa el camping de un viaje o permite la ubicación en los ajustes del sistema.",
+				none: "Activa la ubicación y busca cielo abierto. También puedes escribir unas coordenadas o usar el camping de un viaje.",
+			},
+			retry: "Reintentar con GPS",
+			useGps: "Usar el GPS",
+			gpsOffline: "Funciona sin conexión",
+			useTrip: "Usar el camping del viaje",
+			allTrips: "Todos los viajes con ubicación",
+			noTrips: "Ningún viaje tiene coordenadas todavía. Edita un viaje para añadir su ubicación.",
+			search: "Buscar viajes",
+			noMatch: "Ningún viaje con ubicación coincide. Prueba con otra palabra.",
+			coordinates: "Latitud y longitud",
+			useCoordinates: "Usar estas coordenadas",
+		},
+	},
+});

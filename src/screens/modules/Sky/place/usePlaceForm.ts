@@ -1,0 +1,14 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import type * as v from "valibot";
+import { placeFormSchema, type PlaceChoice } from "../../../../domain/sky/placeChoice";
+import { useFormat } from "../../../../i18n/locale";
+
+type Schema = typeof placeFormSchema;
+export type PlaceForm = UseFormReturn<v.InferInput<Schema>, unknown, v.InferOutput<Schema>>;
+
+export function usePlaceForm(choice: PlaceChoice): PlaceForm {
+	const format = useFormat();
+	const place = choice.source === "manual" && choice.place ? format.place(choice.place, 6) : "";
+	return useForm({ resolver: valibotResolver(placeFormSchema), defaultValues: { place } });
+}
