@@ -1,3 +1,0 @@
-import type { PhotoService } from "../services/photos";
-
-export const devicePhotos: PhotoService = {};
