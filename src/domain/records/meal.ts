@@ -8,14 +8,16 @@ export type Slot = (typeof SLOTS)[number];
 export const UNITS = ["g", "kg", "ml", "l", "oz", "lb", "floz", "pcs", "cup", "tbsp", "tsp", "none"] as const;
 export type Unit = (typeof UNITS)[number];
 
-export const quantity = v.pipe(v.number(), v.finite(), v.gtValue(0));
+export const MAX_QUANTITY = 100_000;
+const quantity = v.pipe(v.number(), v.gtValue(0), v.maxValue(MAX_QUANTITY));
 
+/** A trip has at most one meal for a day and a slot. */
 export const mealSchema = v.object({
 	...identity,
 	tripId: id,
 	dayIndex: wholeNumber(0, MAX_TRIP_DAYS - 1),
 	slot: v.picklist(SLOTS),
-	title: requiredText(60),
+	title: requiredText(60, "meals.errors.titleRequired"),
 });
 export type Meal = v.InferOutput<typeof mealSchema>;
 
