@@ -16,7 +16,7 @@ function tidy(text: string): string {
 		.replace(/[′’‘´`″“”"]/g, "'")
 		.normalize("NFKC")
 		.toLowerCase()
-		.replace(/[−–—‐]\s*|-\s+/g, "-")
+		.replace(/[−–—‐]/g, "-")
 		.replace(/[\u200b-\u200f\u202a-\u202e]/g, "");
 	const link = MAP_LINK.exec(lower);
 	return link ? `${link[1]} ${link[2]}` : lower.replace(COMPASS_WORD, (word) => word.charAt(0));

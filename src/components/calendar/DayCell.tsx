@@ -37,7 +37,7 @@ export default function DayCell({ day, selected, today, range: [from, to] = ["",
 
 const useStyles = themedStyles((palette) => ({
 	cell: { ...layout.center, ...layout.fill },
-	band: { position: "absolute", left: 0, right: 0, height: SIZE, backgroundColor: palette.accentTint },
+	band: { position: "absolute", left: -0.5, right: -0.5, height: SIZE, backgroundColor: palette.accentTint },
 	bandStart: { left: "50%" },
 	bandEnd: { right: "50%" },
 	disc: { ...layout.center, width: SIZE, height: SIZE, borderRadius: SIZE / 2 },

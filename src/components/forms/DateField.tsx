@@ -5,9 +5,9 @@ import { useFormat } from "../../i18n/locale";
 import { useCalendar, type CalendarOptions } from "../calendar/useCalendar";
 import PickerField from "./PickerField";
 
-type Props = CalendarOptions & { placeholder?: string; invalid?: boolean; onChange(day: Day): void };
+type Props = CalendarOptions & { placeholder?: string; error?: string; onChange(day: Day): void };
 
-export default function DateField({ placeholder, invalid, onChange, ...options }: Props): ReactNode {
+export default function DateField({ placeholder, error, onChange, ...options }: Props): ReactNode {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const pickDay = useCalendar();
@@ -17,7 +17,7 @@ export default function DateField({ placeholder, invalid, onChange, ...options }
 			icon="calendar-outline"
 			value={options.value && format.day(options.value, "medium")}
 			placeholder={placeholder ?? t("common.chooseDate")}
-			invalid={invalid}
+			error={error}
 			onPress={() => pickDay(options, onChange)}
 		/>
 	);

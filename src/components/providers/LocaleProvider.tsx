@@ -1,6 +1,7 @@
 import { useCalendars, useLocales } from "expo-localization";
 import { useMemo, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
+import { getWeekStartByRegion } from "weekstart";
 import { preferredLanguage } from "../../domain/language";
 import { createI18n } from "../../i18n";
 import { createFormat } from "../../i18n/format";
@@ -18,7 +19,7 @@ export default function LocaleProvider({ children }: Props): ReactNode {
 	const units = useSetting("units") ?? (region === "US" ? "imperial" : "metric");
 	const tag = region ? `${language}-${region}` : language;
 	// The phone counts weekdays from 1, for Sunday.
-	const weekStart = (firstWeekday ?? 1) - 1;
+	const weekStart = firstWeekday ? firstWeekday - 1 : getWeekStartByRegion(region ?? "");
 
 	const i18n = useMemo(() => createI18n(tag), [tag]);
 	const locale = useMemo(

@@ -29,7 +29,7 @@ export default function HomeTile({ route, style, children }: Props): ReactNode {
 				{children}
 				{locked && <LockBadge />}
 			</View>
-			<AppText variant="captionStrong" center maxFontSizeMultiplier={1.2} style={styles.name}>
+			<AppText variant="captionStrong" center maxFontSizeMultiplier={1.2}>
 				{name}
 			</AppText>
 		</Tap>
@@ -37,6 +37,5 @@ export default function HomeTile({ route, style, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	tile: { flexGrow: 1, alignItems: "center", gap: 6, paddingHorizontal: 2, paddingVertical: space.row },
-	name: { fontSize: 14, lineHeight: 18 },
+	tile: { flexGrow: 1, alignItems: "center", gap: 6, paddingHorizontal: space.xs, paddingVertical: space.row },
 });

@@ -26,11 +26,6 @@ export default function TripCard({ trip }: Props): ReactNode {
 	const navigation = useRootNavigation();
 	const atCamp = phaseOn(trip, today) === "atCamp";
 	const nights = tripNights(trip);
-	const facts = [
-		trip.campground,
-		format.dayRange(trip.arrivalDate, trip.departureDate),
-		!atCamp && nights > 0 && t("trips.nights", { count: nights }),
-	];
 	return (
 		<Card style={styles.card}>
 			<Tap onPress={() => navigation.navigate("Trip", { tripId: trip.id })} style={styles.summary}>
@@ -41,8 +36,14 @@ export default function TripCard({ trip }: Props): ReactNode {
 					<Badge label={phaseText(t, trip, today)} />
 				</View>
 				<AppText variant="subtitle">{trip.name}</AppText>
+				{trip.campground !== "" && (
+					<AppText variant="small" tone="muted">
+						{trip.campground}
+					</AppText>
+				)}
 				<AppText variant="small" tone="muted">
-					{facts.filter(Boolean).join(" · ")}
+					{format.dayRange(trip.arrivalDate, trip.departureDate)}
+					{nights > 0 && ` · ${t("trips.nights", { count: nights })}`}
 				</AppText>
 			</Tap>
 			{atCamp && <BookingPass trip={trip} />}

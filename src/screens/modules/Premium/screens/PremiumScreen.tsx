@@ -16,7 +16,7 @@ import { layout, palettes, premiumColors, space } from "../../../../theme";
 import PurchasePanel from "../components/PurchasePanel";
 
 /** On a screen shorter than this, pinned buttons would leave too little to read. */
-const PIN_FROM_HEIGHT = 600;
+const PIN_FROM_HEIGHT = 660;
 
 export default function PremiumScreen(): ReactNode {
 	const { t } = useTranslation();
@@ -37,7 +37,7 @@ export default function PremiumScreen(): ReactNode {
 		>
 			<ScrollPage tabIndex={0}>
 				<Card style={styles.hero}>
-					<CampScene scenery={palettes.nighthike.scene} viewBox="280 70 660 204" />
+					<CampScene scenery={palettes.nighthike.scene} viewBox="246 70 660 204" />
 					<AppText variant="title" style={styles.headline}>
 						{t("premium.headline")}
 					</AppText>
@@ -68,7 +68,7 @@ export default function PremiumScreen(): ReactNode {
 
 const styles = StyleSheet.create({
 	hero: { minHeight: 184, backgroundColor: premiumColors.sky, overflow: "hidden" },
-	headline: { color: premiumColors.star, maxWidth: 220 },
+	headline: { color: premiumColors.star, maxWidth: 196 },
 	tool: { ...layout.row, gap: space.row, paddingVertical: space.row },
 	waiting: { flexDirection: "row", marginTop: 6 },
 	footer: { paddingHorizontal: space.md, paddingVertical: space.sm },

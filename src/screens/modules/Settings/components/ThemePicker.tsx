@@ -58,7 +58,7 @@ const useStyles = themedStyles((palette) => ({
 		alignItems: "center",
 		justifyContent: "space-between",
 		gap: space.xs,
-		paddingHorizontal: 2,
+		paddingHorizontal: 6,
 		paddingVertical: space.sm,
 	},
 }));

@@ -29,13 +29,13 @@ export default function DatesField({ form: { control }, tripId }: Props): ReactN
 	const overlaps = sound ? overlapping(trips, dates).filter(({ id }) => id !== tripId) : [];
 
 	return (
-		<Field error={arrival.fieldState.error?.message ?? problem}>
+		<Field>
 			<FieldPair widths={[160, 160]}>
 				<DateField
 					label={t("tripEditor.arrival")}
 					value={arrival.field.value}
 					range={range}
-					invalid={arrival.fieldState.invalid}
+					error={arrival.fieldState.error?.message}
 					onChange={arrival.field.onChange}
 				/>
 				<DateField
@@ -44,7 +44,7 @@ export default function DatesField({ form: { control }, tripId }: Props): ReactN
 					range={range}
 					clearable
 					placeholder={dates.arrivalDate ? t("tripEditor.sameDay") : undefined}
-					invalid={!!problem}
+					error={problem}
 					onChange={departure.onChange}
 				/>
 			</FieldPair>

@@ -7,6 +7,9 @@ import { useFormat } from "../../../../i18n/locale";
 import { useRecord } from "../../../../store/hooks";
 import type { TripTabProps } from "../../../../types/navigation";
 
+/** The header may cut a name longer than this. */
+const FITS_HEADER = 30;
+
 export default function DetailsCard({ trip }: TripTabProps): ReactNode {
 	const { t } = useTranslation();
 	const format = useFormat();
@@ -14,6 +17,9 @@ export default function DetailsCard({ trip }: TripTabProps): ReactNode {
 	const place = placeOf(trip);
 	return (
 		<RowsCard>
+			{trip.name.length > FITS_HEADER && (
+				<FactRow icon="trail-sign-outline" label={t("tripEditor.name")} value={trip.name} />
+			)}
 			<FactRow icon="enter-outline" label={t("trips.arrival")} value={format.day(trip.arrivalDate, "full")} />
 			<FactRow icon="exit-outline" label={t("trips.departure")} value={format.day(trip.departureDate, "full")} />
 			{place && <FactRow icon="location-outline" label={t("location.label")} value={format.place(place)} />}
