@@ -33,3 +33,11 @@ export async function createTrip(...args: Parameters<typeof draftTrip>): Promise
 	await app.tap("Save");
 	await app.role("tab", "Overview").waitFor();
 }
+
+/** The records on a collection's first stored page. */
+export function stored(app: Camper, collection: string): Promise<Record<string, unknown>[]> {
+	return app.page.evaluate(
+		(key) => JSON.parse(localStorage.getItem(key) ?? "{}").records ?? [],
+		`campluna:${collection}`,
+	);
+}
