@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import AppText from "../../../../../components/AppText";
+import Card from "../../../../../components/Card";
+import IconButton from "../../../../../components/IconButton";
+import IconTile from "../../../../../components/IconTile";
+import { layout, space } from "../../../../../theme";
+
+const ICONS = { low: "infinite", none: "move" } as const;
+
+type Props = { trouble: keyof typeof ICONS; onDismiss(): void };
+
+export default function CompassHint({ trouble, onDismiss }: Props): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<Card role="alert" style={styles.hint}>
+			<IconTile name={ICONS[trouble]} />
+			<View style={styles.words}>
+				<AppText variant="smallStrong" maxFontSizeMultiplier={1.4}>
+					{t(`starMap.hints.${trouble}.title`)}
+				</AppText>
+				<AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+					{t(`starMap.hints.${trouble}.message`)}
+				</AppText>
+			</View>
+			<IconButton icon="close" tone="muted" size={20} label={t("starMap.dismiss")} onPress={onDismiss} />
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	hint: { flexDirection: "row", alignItems: "center", padding: space.row, paddingRight: space.xs },
+	words: { ...layout.fill, marginLeft: space.row },
+});
