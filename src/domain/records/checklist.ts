@@ -2,6 +2,10 @@ import * as v from "valibot";
 import { id, identity, requiredText, text, timestamp, wholeNumber } from "./fields";
 
 export const MAX_LIST_NAME = 40;
+export const MAX_ITEMS = 1000;
+export const MAX_LABEL = 80;
+export const MAX_CATEGORY = 30;
+export const MAX_QUANTITY = 99;
 
 export const checklistSchema = v.object({
 	...identity,
@@ -15,9 +19,9 @@ export type Checklist = v.InferOutput<typeof checklistSchema>;
 export const itemSchema = v.object({
 	...identity,
 	checklistId: id,
-	label: requiredText(80),
-	category: text(30),
-	quantity: wholeNumber(1, 99),
+	label: requiredText(MAX_LABEL),
+	category: text(MAX_CATEGORY),
+	quantity: wholeNumber(1, MAX_QUANTITY),
 	packed: v.boolean(),
 	sortOrder: wholeNumber(0),
 });

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { isDay } from "../calendar";
+import type { ListSource } from "../packing/addItems";
 import { blankAsAbsent, typedPlace } from "../records/fields";
 import { MAX_TRIP_DAYS, tripSchema } from "../records/trip";
 import { tripDays, type TripDates } from "./status";
@@ -26,6 +27,8 @@ export const tripFormSchema = v.pipe(
 		departureDate: v.union([v.literal(""), tripSchema.entries.departureDate], "dateRequired"),
 		siteNumber: blankAsAbsent(siteNumber.wrapped),
 		confirmation: blankAsAbsent(confirmation.wrapped),
+		/** What to copy into the trip's packing list. Null asks for no list. */
+		checklist: v.nullish(v.custom<ListSource>((source) => typeof source === "object")),
 		place: typedPlace,
 		notes: blankAsAbsent(notes.wrapped),
 	}),

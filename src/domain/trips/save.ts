@@ -1,3 +1,5 @@
+import type { Added } from "../packing/addItems";
+import { settleTripList } from "../packing/tripList";
 import { combine, type Change, type Plan, type PlanContext } from "../records/change";
 import type { TripValues } from "./form";
 import { rescheduleChange } from "./reschedule";
@@ -23,14 +25,22 @@ type TripSave = {
 	repeats?: string;
 };
 
-export function saveTrip({ id, values: { place, ...fields }, repeats }: TripSave): Plan {
+/** Saves nothing if the chosen checklist would overfill the trip's own: `packing.refusal` then says so. */
+export function saveTrip({
+	id,
+	values: { place, checklist, ...fields },
+	repeats,
+}: TripSave): Plan<{ packing?: Added }> {
 	return (context) => {
 		const { records, now, today } = context;
 		const before = records.get("trips", id);
+		const repeated = before ? undefined : records.get("trips", repeats);
 		const edited = { createdAt: now, ...before, ...fields, id, latitude: place?.latitude, longitude: place?.longitude };
 		const trip = { ...edited, status: statusOn(edited, today) };
-		const saved = { put: { trips: [trip] } };
-		if (before) return combine(saved, rescheduleChange(records, before, trip));
-		return repeats ? combine(saved, copyMeals(context, repeats, trip)) : saved;
+		const inherited = repeated?.checklistId ? { listId: repeated.checklistId } : undefined;
+		const { packing, ...list } = settleTripList(context, trip, checklist === undefined ? inherited : checklist);
+		if (packing?.refusal) return { packing };
+		const meals = before ? rescheduleChange(records, before, trip) : repeated && copyMeals(context, repeated.id, trip);
+		return { ...combine(list, meals ?? {}), packing };
 	};
 }
