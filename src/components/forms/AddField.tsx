@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from "react";
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { space } from "../../theme";
@@ -11,13 +11,18 @@ type Props = {
 	label: string;
 	/** Adds what was typed, or returns a rule's message, in which case the text stays. */
 	onAdd(text: string): string | undefined;
+	placeholder?: string;
+	/** Shown above the field while it holds text. */
+	options?: ReactNode;
+	ref?: Ref<{ focus(): void }>;
 };
 
 /** The field at the foot of a list. It keeps the focus, so items can be added one after another. */
-export default function AddField({ label, onAdd }: Props): ReactNode {
+export default function AddField({ label, onAdd, placeholder = label, options, ref }: Props): ReactNode {
 	const { t } = useTranslation();
 	const input = useRef<TextInput>(null);
 	const [{ text, error }, setTyped] = useState<{ text: string; error?: string }>({ text: "" });
+	useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
 
 	const add = (): void => {
 		if (!text.trim()) return input.current?.blur();
@@ -28,11 +33,12 @@ export default function AddField({ label, onAdd }: Props): ReactNode {
 
 	return (
 		<View style={styles.bar}>
+			{text !== "" && options}
 			<FieldError error={error} />
 			<Input
 				ref={input}
 				label={label}
-				placeholder={label}
+				placeholder={placeholder}
 				value={text}
 				invalid={!!error}
 				enterKeyHint="enter"

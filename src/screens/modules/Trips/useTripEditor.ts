@@ -2,6 +2,8 @@ import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { addedText } from "../../../components/checklists/addedText";
+import type { TripEditorParams } from "../../../components/checklists/tripEditorParams";
 import { useLeaveGuard } from "../../../components/forms/useLeaveGuard";
 import { useDialogs } from "../../../components/overlays/useDialogs";
 import { useServices } from "../../../components/providers/useServices";
@@ -16,6 +18,7 @@ import type { Format } from "../../../i18n/format";
 import { useFormat } from "../../../i18n/locale";
 import { commit, query } from "../../../store/commit";
 import { useAppDispatch, useRecord } from "../../../store/hooks";
+import { noticeShown } from "../../../store/notice";
 import type { ScreenProps } from "../../../types/navigation";
 
 export type TripForm = UseFormReturn<TripFormInput, unknown, TripValues>;
@@ -38,18 +41,20 @@ function startingValues(trip: Trip | undefined, repeated: Trip | undefined, form
 	};
 }
 
-export function useTripEditor({ navigation, route: { params } }: ScreenProps<"TripEditor">): TripEditor {
+export function useTripEditor({ navigation, route }: ScreenProps<"TripEditor">): TripEditor {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const dialogs = useDialogs();
 	const dispatch = useAppDispatch();
 	const { newId } = useServices();
+	const params: TripEditorParams | undefined = route.params;
 	const [id] = useState(() => params?.tripId ?? newId());
 	const trip = useRecord("trips", params?.tripId);
 	const repeated = useRecord("trips", params?.repeats);
+	const listId = (trip ?? repeated ?? params)?.checklistId;
 	const form: TripForm = useForm({
 		resolver: valibotResolver(tripFormSchema),
-		defaultValues: startingValues(trip, repeated, format),
+		defaultValues: { ...startingValues(trip, repeated, format), checklist: listId ? { listId } : null },
 	});
 	const leave = useLeaveGuard(form.formState.isDirty);
 
@@ -67,10 +72,24 @@ export function useTripEditor({ navigation, route: { params } }: ScreenProps<"Tr
 		});
 	};
 
+	const mayDropList = (): Promise<boolean> =>
+		dialogs.confirm({
+			title: t("checklists.field.removeTitle"),
+			message: t("checklists.field.removeMessage"),
+			confirm: t("tripEditor.dropConfirm"),
+			destructive: true,
+		});
+
 	const save = form.handleSubmit(async (values) => {
 		if (trip && !(await mayDropMeals(trip, values))) return;
-		if (!(await dispatch(commit(saveTrip({ id, values, repeats: repeated?.id }))))) return;
-		leave(() => (trip ? navigation.goBack() : navigation.replace("Trip", { tripId: id })));
+		if (trip?.checklistId && values.checklist === null && !(await mayDropList())) return;
+		const saved = await dispatch(commit(saveTrip({ id, values, repeats: repeated?.id })));
+		if (!saved) return;
+		const { packing } = saved;
+		if (packing?.refusal) return form.setError("checklist", { message: packing.refusal });
+		if (packing && trip) dispatch(noticeShown({ text: addedText(t, packing) }));
+		const tab = params?.checklistId ? "Packing" : undefined;
+		leave(() => (trip ? navigation.goBack() : navigation.replace("Trip", { tripId: id, tab })));
 	});
 
 	const remove = async (): Promise<void> => {

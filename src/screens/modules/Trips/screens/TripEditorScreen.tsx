@@ -7,6 +7,7 @@ import PlaceField from "../../../../components/forms/PlaceField";
 import TextField from "../../../../components/forms/TextField";
 import type { ScreenProps } from "../../../../types/navigation";
 import CampgroundField from "../components/CampgroundField";
+import ChecklistField from "../components/ChecklistField";
 import DatesField from "../components/DatesField";
 import { useTripEditor } from "../useTripEditor";
 
@@ -30,6 +31,7 @@ export default function TripEditorScreen(props: ScreenProps<"TripEditor">): Reac
 				<TextField control={control} name="siteNumber" label={t("tripEditor.site")} {...VERBATIM} />
 				<TextField control={control} name="confirmation" label={t("tripEditor.confirmation")} {...VERBATIM} />
 			</FieldPair>
+			<ChecklistField form={form} tripId={id} />
 			<PlaceField control={control} name="place" />
 			<TextField control={control} name="notes" label={t("trips.notes")} multiline />
 			{!isNew && <Button kind="danger" icon="trash-outline" label={t("tripEditor.delete")} onPress={remove} />}
