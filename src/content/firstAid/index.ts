@@ -1,4 +1,4 @@
-import type { Topic } from "../../domain/firstAid/topic";
+import { FIRST_CHECK_ID, type Procedure, type Topic } from "../../domain/firstAid/topic";
 
 let topics: readonly Topic[] | undefined;
 
@@ -46,4 +46,13 @@ export function loadTopics(): readonly Topic[] {
 
 export function findTopic(id: string): Topic | undefined {
 	return loadTopics().find((topic) => topic.id === id);
+}
+
+export function findTopics(ids: readonly string[]): Topic[] {
+	return ids.flatMap((id) => findTopic(id) ?? []);
+}
+
+/** What to tell rescuers, and how to reach them with no signal. */
+export function reachingRescuers(): Procedure | undefined {
+	return findTopic(FIRST_CHECK_ID)?.procedures.at(-1);
 }

@@ -100,6 +100,7 @@ export function emergencyNumbers(regionCode: string | null | undefined): Emergen
 	};
 }
 
-export function dialUrl(number: string): string {
-	return `tel:${number.replace(/\D/g, "")}`;
+/** A number as a dialler takes it. */
+export function digitsOf(number: string): string {
+	return number.replace(/\D/g, "");
 }

@@ -7,6 +7,7 @@ import type { Topic } from "./topic";
 const WEIGHT = { title: 10, keyword: 8, partOfKeyword: 5, text: 1.5, wholePhrase: 6 };
 const SHARE = { otherLanguage: 0.7, unfinished: 0.6, misspelt: 0.5, leastOfBest: 0.3 };
 const SHORTEST_MISSPELLING = 5;
+const LONGEST_QUERY = 200;
 
 type Phrase = { terms: string[]; weight: number };
 
@@ -78,10 +79,10 @@ function scorePhrase({ phrases }: Entry, asked: Set<string>): number {
  * An empty query gives every topic. The index is built on the first search of each list and language.
  */
 export function searchTopics(topics: readonly Topic[], query: string, language: Language): readonly Topic[] {
-	const folded = fold(query);
+	const folded = fold(query.trim().slice(0, LONGEST_QUERY));
 	if (!folded) return topics;
 
-	const asked = new Set(termsOf(query));
+	const asked = new Set(termsOf(folded));
 	const meaningful = [...asked].filter((term) => term !== NOT);
 	// A small word alone may be the start of a longer one, as "he" is of "heart".
 	const terms = meaningful.length > 0 ? meaningful : [folded];

@@ -4,14 +4,33 @@ import type { Localized } from "../language";
 export const TIERS = ["lifeThreatening", "injuries", "weatherAndIllness", "bitesAndPlants"] as const;
 export type Tier = (typeof TIERS)[number];
 
+export type FigureName =
+	| "babyBackBlows"
+	| "babyChestPushes"
+	| "bellyThrusts"
+	| "chestPushes"
+	| "injector"
+	| "recoveryPosition"
+	| "tickRemoval"
+	| "tourniquet";
+
 /** Steps numbered from 1. The heading says when they apply; only a topic's first procedure may lack one. */
-export type Procedure = { heading?: Localized; steps: Localized[] };
+export type Procedure = {
+	heading?: Localized;
+	steps: Localized[];
+	/** A drawing, shown under the step with that number. */
+	figure?: { name: FigureName; step: number };
+	/** Topics that the steps hand over to, as "start CPR" does. */
+	leadsTo?: string[];
+};
 
 /** Signs, steps, `avoid` and `seekHelp` may hold measures, so show them through `inUnits`. */
 export type Topic = {
 	id: string;
 	tier: Tier;
 	title: Localized;
+	/** A short name, which also puts the topic among the life-threatening ones at the top, whatever its tier. */
+	urgentTitle?: Localized;
 	summary: Localized;
 	signs: Localized[];
 	procedures: Procedure[];
@@ -24,11 +43,12 @@ export type Topic = {
 	keywords: Localized;
 };
 
-/** The topics to offer when a search finds nothing. */
-export const START_HERE_IDS = ["assess", "cpr", "severe-bleeding"] as const;
+/** The topic for someone who does not know what is wrong. */
+export const FIRST_CHECK_ID = "assess";
 
-export function groupByTier(topics: readonly Topic[]): { tier: Tier; topics: Topic[] }[] {
-	return TIERS.map((tier) => ({ tier, topics: topics.filter((topic) => topic.tier === tier) })).filter(
-		(group) => group.topics.length > 0,
-	);
+/** The topics to offer when a search finds nothing. */
+export const START_HERE_IDS = [FIRST_CHECK_ID, "cpr", "severe-bleeding"];
+
+export function isUrgent({ tier, urgentTitle }: Topic): boolean {
+	return tier === "lifeThreatening" || urgentTitle !== undefined;
 }

@@ -1,8 +1,10 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
-import { findTopic, loadTopics } from "../../../src/content/firstAid";
-import { groupByTier, START_HERE_IDS, TIERS } from "../../../src/domain/firstAid/topic";
+import { findTopic, loadTopics, reachingRescuers } from "../../../src/content/firstAid";
+import { isUrgent, START_HERE_IDS, TIERS } from "../../../src/domain/firstAid/topic";
 import { inUnits } from "../../../src/domain/measures";
+import { FIGURE_MARKS } from "../../../src/screens/modules/FirstAid/drawings/figures";
+import { TOPIC_ICONS } from "../../../src/screens/modules/FirstAid/drawings/topicIcons";
 import {
 	badFrenchSpacing,
 	differingFigures,
@@ -33,11 +35,9 @@ test("no topic is evaluated until the first call, and none twice", () => {
 });
 
 test("topics come tier by tier, life-threatening first", () => {
-	const groups = groupByTier(topics);
-	expect(groups.map(({ tier }) => tier)).toEqual(TIERS);
-	expect(groups.flatMap((group) => group.topics.map(({ id }) => id))).toEqual(ids);
+	const ranks = topics.map(({ tier }) => TIERS.indexOf(tier));
+	expect(ranks).toEqual([...ranks].sort());
 	expect(ids.slice(0, 2)).toEqual(["assess", "cpr"]);
-	expect(groupByTier([findTopic("ticks")]).map(({ tier }) => tier)).toEqual(["bitesAndPlants"]);
 });
 
 test("the topics that the field guide and an empty search point to exist", () => {
@@ -68,11 +68,40 @@ test.each(ids)("%s is complete, brief and linked", (id) => {
 	expect(ids.filter((other) => other !== id)).toEqual(expect.arrayContaining(related));
 });
 
-test("every life-threatening topic has a step that calls for rescue", () => {
-	for (const { procedures, seekHelp } of topics.filter(({ tier }) => tier === "lifeThreatening")) {
-		expect(english(procedures[0]).join(" ")).toMatch(/call the emergency number/i);
+const idsOf = (list) => list.map(({ id }) => id);
+const CALLS = /(call|dial) (a poison centre or )?the emergency number/i;
+
+test.each([...idsOf(topics.filter(isUrgent)), "burns", "eye-injury", "fractures", "frostbite", "insect-stings"])(
+	"%s says when to call for rescue within its first three steps",
+	(id) => {
+		const { procedures, seekHelp } = findTopic(id);
+		expect(english(procedures[0].steps.slice(0, 3)).join(" ")).toMatch(CALLS);
 		expect(seekHelp.callNow).not.toEqual([]);
+	},
+);
+
+test("someone alone with a choking adult, child or baby is told to call", () => {
+	for (const { steps } of findTopic("choking").procedures.slice(0, 2)) {
+		expect(english(steps).join(" ")).toMatch(/If nobody has called, call now/);
 	}
+});
+
+test("steps that say to start CPR lead to its topic, and every such link exists", () => {
+	for (const { steps, leadsTo = [] } of topics.flatMap(({ procedures }) => procedures)) {
+		if (/start CPR/i.test(english(steps).join(" "))) expect(leadsTo.join(" ")).toContain("cpr");
+		expect(ids).toEqual(expect.arrayContaining(leadsTo));
+	}
+});
+
+test("every topic has an icon, and every drawing sits under a step", () => {
+	expect(Object.keys(TOPIC_ICONS)).toEqual(ids);
+	const drawn = topics.flatMap(({ procedures }) => procedures).filter(({ figure }) => figure);
+	expect(drawn.map(({ figure }) => figure.name).sort()).toEqual(Object.keys(FIGURE_MARKS).sort());
+	for (const { figure, steps } of drawn) expect(steps[figure.step - 1]).toBeDefined();
+});
+
+test("Call for help gets the steps for reaching rescuers", () => {
+	expect(reachingRescuers().heading.en).toBe("Reaching rescuers");
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { dialUrl, EMERGENCY_REGIONS, emergencyNumbers } from "../../../src/domain/firstAid/emergencyNumbers";
+import { digitsOf, EMERGENCY_REGIONS, emergencyNumbers } from "../../../src/domain/firstAid/emergencyNumbers";
 
 test.each([
 	["911", "US CA MX PR AR CR"],
@@ -35,10 +35,6 @@ test("Québec has a poison line of its own", () => {
 	]);
 });
 
-test("a dial link keeps the digits alone, leading zeros too", () => {
-	expect(["000", "01 45 42 59 59", "1-800-222-1222"].map(dialUrl)).toEqual([
-		"tel:000",
-		"tel:0145425959",
-		"tel:18002221222",
-	]);
+test("the dialler gets the digits alone, leading zeros too", () => {
+	expect(["000", "01 45 42 59 59", "1-800-222-1222"].map(digitsOf)).toEqual(["000", "0145425959", "18002221222"]);
 });
