@@ -1,5 +1,36 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "../../../../components/Button";
+import EmptyState from "../../../../components/EmptyState";
+import Header from "../../../../components/frame/Header";
+import Screen from "../../../../components/frame/Screen";
+import ScrollPage from "../../../../components/frame/ScrollPage";
+import { findTopic } from "../../../../content/firstAid";
+import { isUrgent } from "../../../../domain/firstAid/topic";
+import { space } from "../../../../theme";
+import type { ScreenProps } from "../../../../types/navigation";
+import CallButton from "../components/CallButton";
+import KeepAwake from "../components/KeepAwake";
+import TopicPage from "../components/TopicPage";
 
-export default function FirstAidTopicScreen(): ReactNode {
-	return null;
+export default function FirstAidTopicScreen({ navigation, route }: ScreenProps<"FirstAidTopic">): ReactNode {
+	const { t } = useTranslation();
+	const topic = findTopic(route.params.topicId);
+	return (
+		<Screen header={<Header title={t("screens.FirstAid")} />} footer={<CallButton style={styles.call} />}>
+			{topic && isUrgent(topic) && <KeepAwake />}
+			{topic ? (
+				<TopicPage key={topic.id} topic={topic} />
+			) : (
+				<ScrollPage>
+					<EmptyState icon="medkit-outline" title={t("firstAid.missing")}>
+						<Button label={t("firstAid.allTopics")} onPress={() => navigation.popTo("Main", { screen: "FirstAid" })} />
+					</EmptyState>
+				</ScrollPage>
+			)}
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({ call: { marginHorizontal: space.md, marginVertical: space.sm } });

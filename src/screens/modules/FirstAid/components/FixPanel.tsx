@@ -1,0 +1,44 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import AppText from "../../../../components/AppText";
+import { ageText } from "../../../../i18n/ageText";
+import { useFormat } from "../../../../i18n/locale";
+import type { Fix } from "../../../../services/location";
+import ReadOutRow from "./ReadOutRow";
+
+type Props = { fix: Fix; /** False for a last known position. */ fresh: boolean };
+
+const AGE_REFRESH_MS = 20_000;
+
+/** A position in words that survive a bad line ("west", not a minus sign), and its age. */
+export default function FixPanel({ fix: { latitude, longitude, time }, fresh }: Props): ReactNode {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const [now, setNow] = useState(Date.now);
+	useEffect(() => {
+		const timer = setInterval(() => setNow(Date.now()), AGE_REFRESH_MS);
+		return () => clearInterval(timer);
+	}, []);
+
+	const angle = (degrees: number, side: "north" | "south" | "east" | "west"): string => {
+		const size = format.number(Math.abs(degrees), { minimumFractionDigits: 4, maximumFractionDigits: 4 });
+		return `${size}° ${t(`firstAid.call.${side}`)}`;
+	};
+	return (
+		<>
+			<ReadOutRow
+				variant="hero"
+				label={t("firstAid.call.latitude")}
+				value={angle(latitude, latitude < 0 ? "south" : "north")}
+			/>
+			<ReadOutRow
+				variant="hero"
+				label={t("firstAid.call.longitude")}
+				value={angle(longitude, longitude < 0 ? "west" : "east")}
+			/>
+			<AppText aria-live="polite" variant={fresh ? "small" : "smallStrong"} tone={fresh ? "muted" : "danger"}>
+				{t(fresh ? "firstAid.call.fresh" : "firstAid.call.stale", { age: ageText(t, time, now) })}
+			</AppText>
+		</>
+	);
+}
