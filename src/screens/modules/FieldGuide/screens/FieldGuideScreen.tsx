@@ -1,5 +1,68 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import SearchField from "../../../../components/forms/SearchField";
+import Header from "../../../../components/frame/Header";
+import { listProps } from "../../../../components/frame/listProps";
+import Screen from "../../../../components/frame/Screen";
+import SectionHeading from "../../../../components/SectionHeading";
+import { loadSpecies } from "../../../../content/fieldGuide";
+import { byCategory } from "../../../../domain/fieldGuide/listing";
+import { searchSpecies } from "../../../../domain/fieldGuide/searchSpecies";
+import { useLocale } from "../../../../i18n/locale";
+import { space } from "../../../../theme";
+import FilterChips, { type Filter } from "../components/FilterChips";
+import NoSpeciesState from "../components/NoSpeciesState";
+import SpeciesRow from "../components/SpeciesRow";
+
+const NO_FILTER: Filter = { category: "all", harmfulOnly: false };
 
 export default function FieldGuideScreen(): ReactNode {
-	return null;
+	const { t } = useTranslation();
+	const { language } = useLocale();
+	const [filter, setFilter] = useState(NO_FILTER);
+	const [typed, setTyped] = useState("");
+	const query = useDeferredValue(typed);
+	const { matches, basis } = useMemo(() => searchSpecies(loadSpecies(), query, language), [query, language]);
+	const listing = useMemo(() => byCategory(matches, filter.harmfulOnly), [matches, filter.harmfulOnly]);
+	const rows = listing[filter.category];
+
+	return (
+		<Screen header={<Header title={t("screens.FieldGuide")} />}>
+			<FlatList
+				{...listProps}
+				data={rows}
+				keyExtractor={({ species }) => species.id}
+				ListHeaderComponent={
+					<View style={styles.header}>
+						<SearchField label={t("fieldGuide.search")} value={typed} onChangeText={setTyped} />
+						{matches.length > 0 && <FilterChips listing={listing} filter={filter} onChange={setFilter} />}
+						<View aria-live="polite">
+							{basis !== "everything" && rows.length > 0 && (
+								<SectionHeading minor title={t(`fieldGuide.found.${basis}`, { count: rows.length })} />
+							)}
+						</View>
+					</View>
+				}
+				renderItem={({ item, index }) => (
+					<>
+						{basis === "everything" && item.species.group !== rows[index - 1]?.species.group && (
+							<SectionHeading title={t(`fieldGuide.groups.${item.species.group}`)} />
+						)}
+						<SpeciesRow {...item} />
+					</>
+				)}
+				ListEmptyComponent={
+					<NoSpeciesState
+						query={query}
+						filteredOut={matches.length > 0}
+						onClearFilter={() => setFilter(NO_FILTER)}
+						onClearSearch={() => setTyped("")}
+					/>
+				}
+			/>
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({ header: { paddingTop: space.md } });

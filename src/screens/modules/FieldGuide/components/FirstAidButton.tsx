@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../../components/Button";
+import { useRootNavigation } from "../../../../components/useRootNavigation";
+import type { Topic } from "../../../../domain/firstAid/topic";
+import { useSpeciesText } from "../useSpeciesText";
+
+type Props = { topic: Topic };
+
+export default function FirstAidButton({ topic }: Props): ReactNode {
+	const { t } = useTranslation();
+	const text = useSpeciesText();
+	const navigation = useRootNavigation();
+	return (
+		<Button
+			compact
+			kind="danger"
+			icon="medkit"
+			label={t("fieldGuide.firstAid", { topic: text(topic.title) })}
+			onPress={() => navigation.navigate("FirstAidTopic", { topicId: topic.id })}
+		/>
+	);
+}
