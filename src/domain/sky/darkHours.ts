@@ -2,7 +2,7 @@ import type { Place } from "../place";
 import { crossings } from "./crossings";
 import { legsOf } from "./legs";
 import { ALTITUDES } from "./skyDay";
-import { overlaps, spansBelow, type Span } from "./spans";
+import { middleOf, overlaps, spansBelow, type Span } from "./spans";
 import { DAY } from "./time";
 import { tracksOver, type Track } from "./track";
 
@@ -38,7 +38,7 @@ function nightFrom(place: Place, noon: number): DarkHours {
 
 /** The night that follows the day's noon. If `now` lies in the day's small hours, tonight is the night under way. */
 export function darkHours(place: Place, day: Span, now?: number): DarkHours {
-	const noon = meanNoonNearest(place, (day.start + day.end) / 2);
+	const noon = meanNoonNearest(place, middleOf(day));
 	if (now !== undefined && now >= day.start && now < noon) {
 		const underWay = nightFrom(place, noon - DAY);
 		if (underWay.dark.some(({ end }) => end > now)) return underWay;

@@ -1,10 +1,13 @@
+export { almanac, sunCountdown, type Almanac } from "./almanac";
 export { bodyPosition, type Body, type SkyPosition } from "./bodyPosition";
 export type { Crossings } from "./crossings";
 export { darkHours, type DarkHours, type NoDarkReason } from "./darkHours";
 export { allDay, dayLength, eventsInOrder, sunCurve, type CurvePoint, type SkyEvent } from "./daylight";
+export { daySpan, nearestMinute, nearestSkyDay, tripSkyDay } from "./days";
 export { goldenWindows, type GoldenKind, type GoldenWindow } from "./goldenWindows";
 export { horizonMatrix } from "./horizon";
 export {
+	comingPhases,
 	dayPhase,
 	litSide,
 	nextPhase,
@@ -16,7 +19,7 @@ export {
 export { moonPhase, type MoonPhase } from "./moonPhase";
 export { PLANETS, type Planet } from "./planets";
 export { ALTITUDES, skyDay, type SkyDay } from "./skyDay";
-export { totalLength, type Span } from "./spans";
+export { middleOf, totalLength, type Span } from "./spans";
 export { SKY_YEARS } from "./time";
-export { calendarDay, isFarFromZone, standardOffset } from "./timeZone";
+export { isFarFromZone, standardOffset } from "./timeZone";
 export type { Matrix, Vector } from "./vectors";

@@ -1,6 +1,7 @@
+import { sortBy } from "../lists";
 import type { Place } from "../place";
 import { moonPhase, type MoonPhase } from "./moonPhase";
-import type { Span } from "./spans";
+import { middleOf, type Span } from "./spans";
 import { DAY } from "./time";
 
 export const PHASE_NAMES = [
@@ -39,11 +40,20 @@ export function nextPhase(phase: PrincipalPhase, from: number): number {
 	return nextTimeAt(PRINCIPAL_ANGLES[phase], from);
 }
 
+/** The next of each principal phase, soonest first. */
+export function comingPhases(from: number): Required<DayPhase>[] {
+	const phases = (Object.keys(PRINCIPAL_ANGLES) as PrincipalPhase[]).map((name) => {
+		const exactAt = nextPhase(name, from);
+		return { ...moonPhase(exactAt), name, exactAt };
+	});
+	return sortBy(phases, ({ exactAt }) => exactAt);
+}
+
 /** As on a calendar, only the day on which a principal phase falls takes its name. */
 export function dayPhase({ start, end }: Span): DayPhase {
 	const quarterAt = (time: number) => Math.floor(moonPhase(time).angle / 90);
 	const quarter = quarterAt(end);
-	const phase = moonPhase((start + end) / 2);
+	const phase = moonPhase(middleOf({ start, end }));
 	if (quarter === quarterAt(start)) return { ...phase, name: PHASE_NAMES[2 * quarter + 1]! };
 	return { ...phase, name: PHASE_NAMES[2 * quarter]!, exactAt: nextTimeAt(90 * quarter, start) };
 }

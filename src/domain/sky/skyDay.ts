@@ -5,7 +5,14 @@ import { overlaps, spansAbove, spansBelow, type Span } from "./spans";
 import { tracksOver } from "./track";
 
 /** Unrefracted degrees. Rise and set allow for 34′ of refraction and the Sun's 16′ radius (Meeus ch. 15). */
-export const ALTITUDES = { sunrise: -50 / 60, moonrise: -34 / 60, goldenLow: -4, goldenHigh: 6, dark: -18 } as const;
+export const ALTITUDES = {
+	sunrise: -50 / 60,
+	moonrise: -34 / 60,
+	goldenLow: -4,
+	goldenHigh: 6,
+	civil: -6,
+	dark: -18,
+} as const;
 
 export type SkyDay = Span & { sun: Crossings; moon: Crossings; golden: Span[] };
 

@@ -28,6 +28,10 @@ export function overlaps(these: readonly Span[], those: readonly Span[]): Span[]
 	return shared;
 }
 
+export function middleOf({ start, end }: Span): number {
+	return (start + end) / 2;
+}
+
 export function totalLength(spans: readonly Span[]): number {
 	return spans.reduce((sum, { start, end }) => sum + (end - start), 0);
 }

@@ -1,16 +1,7 @@
-import { addDays } from "date-fns/addDays";
-import { startOfDay } from "date-fns/startOfDay";
 import type { Place } from "../place";
-import type { Span } from "./spans";
 
 /** Hours by which standard time leads the Sun inside real zones: from eastern India and China to western Alaska. */
 const USUAL_LEAD = { least: -1.5, most: 2.5 };
-
-/** The device's calendar day that holds the time. It lasts 23 or 25 hours when the clocks change. */
-export function calendarDay(time: number | Date): Span {
-	const start = startOfDay(time);
-	return { start: start.getTime(), end: startOfDay(addDays(start, 1)).getTime() };
-}
 
 /** Hours by which the device's zone is ahead of UTC in that year, summer time aside. */
 export function standardOffset(time: number): number {

@@ -3,11 +3,11 @@ import { isFarFromZone } from "../../../src/domain/sky";
 import { HOUR } from "../../../src/domain/sky/time";
 
 /** Jest cannot change its own time zone, so another process answers. */
-function inZone(zone, time) {
-	const file = require.resolve("../../../src/domain/sky/timeZone");
+function inZone(zone, day, time) {
+	const file = require.resolve("../../../src/domain/sky");
 	const script = `
-		const { calendarDay, standardOffset } = require(${JSON.stringify(file)});
-		console.log(JSON.stringify({ ...calendarDay(${time}), offset: standardOffset(${time}) }));`;
+		const { daySpan, standardOffset } = require(${JSON.stringify(file)});
+		console.log(JSON.stringify({ ...daySpan("${day}"), offset: standardOffset(${time}) }));`;
 	const options = { env: { ...process.env, TZ: zone }, encoding: "utf8" };
 	return JSON.parse(execFileSync(process.execPath, ["--require", "tsx/cjs", "--eval", script], options));
 }
@@ -19,7 +19,7 @@ test.each([
 	["Australia/Adelaide", "2027-01-15T00:00+10:30", 24, 9.5],
 ])("in %s the day from %s lasts %d hours, and standard time is UTC %d", (zone, first, hours, offset) => {
 	const start = Date.parse(first);
-	expect(inZone(zone, start + 12 * HOUR)).toEqual({ start, end: start + hours * HOUR, offset });
+	expect(inZone(zone, first.slice(0, 10), start + 12 * HOUR)).toEqual({ start, end: start + hours * HOUR, offset });
 });
 
 test.each([

@@ -18,6 +18,8 @@ export default function ManualPlaceForm({ form, onChoose }: Props): ReactNode {
 				control={form.control}
 				name="place"
 				label={t("sky.place.coordinates")}
+				// GPS is a choice of its own here.
+				right={null}
 				enterKeyHint="go"
 				onSubmitEditing={submit}
 			/>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { AppState } from "react-native";
 import { useLocator, type Locator } from "../../../../components/location/useLocator";
 import { useServices } from "../../../../components/providers/useServices";
@@ -15,6 +15,9 @@ export type Gps = {
 	openSettings(): void;
 };
 
+/** A camper who comes back to the app after this long may be somewhere else. */
+const FRESH_MS = 600_000;
+
 /** Searches while it is wanted. Until a fix comes, it gives the latest that the phone or either sky tool has seen. */
 export function useGps(wanted: boolean): Gps {
 	const dispatch = useAppDispatch();
@@ -23,22 +26,25 @@ export function useGps(wanted: boolean): Gps {
 	const seen = useAppSelector((state) => state.skyPlace.fix);
 	const latest = reported && reported.time > (seen?.time ?? -Infinity) ? reported : seen;
 	const fix = status === "denied" ? undefined : status === "found" ? reported : latest;
-	const inSettings = useRef(false);
+	// Android leaves the app for every permission request, so searching again on each return would never end.
+	const searchOnReturnFrom = useRef(Infinity);
+
+	const search = useCallback(async () => {
+		searchOnReturnFrom.current = Infinity;
+		if (await locate()) searchOnReturnFrom.current = Date.now() + FRESH_MS;
+	}, [locate]);
 
 	useEffect(() => {
 		if (!wanted) return;
-		void locate();
-		// Android leaves the app for every permission request, so trying again on each return would never end.
+		void search();
 		const listener = AppState.addEventListener("change", (state) => {
-			if (state !== "active" || !inSettings.current) return;
-			inSettings.current = false;
-			void locate();
+			if (state === "active" && Date.now() >= searchOnReturnFrom.current) void search();
 		});
 		return () => {
 			listener.remove();
 			cancel();
 		};
-	}, [wanted, locate, cancel]);
+	}, [wanted, search, cancel]);
 
 	useEffect(() => {
 		if (status === "found" || status === "denied") dispatch(fixChanged(reported));
@@ -47,9 +53,9 @@ export function useGps(wanted: boolean): Gps {
 	return {
 		status: wanted && status === "idle" ? "starting" : status,
 		fix,
-		retry: () => void locate(),
+		retry: () => void search(),
 		openSettings() {
-			inSettings.current = true;
+			searchOnReturnFrom.current = 0;
 			void system.openSettings();
 		},
 	};

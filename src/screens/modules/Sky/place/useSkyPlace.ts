@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../../../components/useNow";
@@ -40,7 +41,7 @@ export function useSkyPlace(tripId?: string): SkyPlace {
 	// A chosen trip may since have been deleted, or have lost its coordinates.
 	const trip = record && placeOf(record) && record;
 	const choice = asked.source === "trip" && !trip ? GPS : asked;
-	const gps = useGps(choice.source === "gps");
+	const gps = useGps(useIsFocused() && choice.source === "gps");
 	const searching = gps.status === "starting" || gps.status === "searching";
 	const { latitude, longitude } = (choice.source === "manual" ? choice.place : (trip ?? gps.fix)) ?? {};
 	const place = useMemo(() => placeOf({ latitude, longitude }), [latitude, longitude]);
