@@ -1,0 +1,36 @@
+import { parseISO } from "date-fns/parseISO";
+
+type Version = { id: string; updatedAt: string };
+
+export function byId<T extends { id: string }>(records: readonly T[]): Map<string | undefined, T> {
+	return new Map(records.map((record) => [record.id, record]));
+}
+
+/** Whether `a` was saved after `b`. Times that the app wrote compare as text; others may carry an offset. */
+export function isNewer(a: Version, b: Version): boolean {
+	const [first, second] = [a.updatedAt, b.updatedAt];
+	const alike =
+		first.length === second.length && first[10] === second[10] && first.endsWith("Z") && second.endsWith("Z");
+	return alike ? first > second : parseISO(first) > parseISO(second);
+}
+
+/** Among equals, the order given stands. */
+export function newestFirst<T extends Version>(records: readonly T[]): T[] {
+	return [...records].sort((a, b) => Number(isNewer(b, a)) - Number(isNewer(a, b)));
+}
+
+/** The newest version of each record. On a tie the phone's stands, which is why a second restore changes nothing. */
+export function newestOfEach<T extends Version>(phone: readonly T[], incoming: readonly T[]): T[] {
+	const newest = byId(phone);
+	for (const record of incoming) {
+		const rival = newest.get(record.id);
+		if (!rival || isNewer(record, rival)) newest.set(record.id, record);
+	}
+	return [...newest.values()];
+}
+
+/** The same object if nothing differs, so that a record which needs no change is not written again. */
+export function amend<T extends object>(record: T, fields: Partial<T>): T {
+	const same = Object.entries(fields).every(([name, value]) => record[name as keyof T] === value);
+	return same ? record : { ...record, ...fields };
+}
