@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../../../components/Button";
+import FieldNote from "../../../../../components/forms/FieldNote";
+import type { IconName } from "../../../../../components/Icon";
+import type { Remarks } from "../../../../../domain/backup/merge";
+import { dayOf } from "../../../../../domain/calendar";
+import { useFormat } from "../../../../../i18n/locale";
+import type { Preview } from "../../../../../store/backup/restore";
+import { sizeText } from "./backupText";
+import ContentsCard from "./ContentsCard";
+import RemarkCard from "./RemarkCard";
+import StagePanel from "./StagePanel";
+
+type Props = { preview: Preview; proceed(): void; onCancel(): void };
+
+const REMARKS: [keyof Remarks, IconName][] = [
+	["leftOut", "warning-outline"],
+	["replaced", "swap-horizontal"],
+	["detached", "copy-outline"],
+	["unlinked", "unlink-outline"],
+	["continued", "images-outline"],
+];
+
+export default function PreviewPanel({ preview, proceed, onCancel }: Props): ReactNode {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const { source, size, counts, added, remarks, orphans, incoming, changesAnything } = preview;
+	const made = Date.parse(source.exportedAt);
+	const button = changesAnything ? (
+		<Button label={t("backup.restore.proceed")} onPress={proceed} />
+	) : (
+		<Button label={t("common.ok")} onPress={onCancel} />
+	);
+	return (
+		<StagePanel buttons={button}>
+			{incoming.missing > 0 && <RemarkCard text={t("backup.remarks.missing", { count: incoming.missing })} />}
+			{orphans > 0 && <RemarkCard text={t("backup.remarks.orphans", { count: orphans })} />}
+			{REMARKS.filter(([kind]) => remarks[kind].length > 0).map(([kind, icon]) => (
+				<RemarkCard key={kind} icon={icon} text={t(`backup.remarks.${kind}`)} names={remarks[kind]} />
+			))}
+			<ContentsCard
+				title={t(changesAnything ? "backup.restore.holds" : "backup.restore.nothingNew")}
+				detail={[format.day(dayOf(made), "dated"), format.time(made), sizeText(t, format, size)].join(" · ")}
+				counts={counts}
+				added={{ ...added, photos: incoming.copies.length }}
+			/>
+			{changesAnything && <FieldNote icon="git-merge-outline" text={t("backup.restore.rule")} />}
+		</StagePanel>
+	);
+}
