@@ -62,7 +62,7 @@ export const backup = defineStrings({
 		},
 		sizes: { kb: "{{size}} KB", mb: "{{size}} MB", gb: "{{size}} GB" },
 		remarks: {
-			replaced: "The export has newer versions of these, which replace what is here:",
+			replaced: "The export has newer changes to these, which replace the older ones here:",
 			leftOut: "These will not be kept, as something newer has their place or their day is no longer in the trip:",
 			detached: "A trip has one packing list, so these become templates:",
 			unlinked: "A trip has one notebook entry, so these stay in the notebook on their own:",
@@ -181,7 +181,7 @@ export const backup = defineStrings({
 		},
 		sizes: { kb: "{{size}} ko", mb: "{{size}} Mo", gb: "{{size}} Go" },
 		remarks: {
-			replaced: "La version de l’export, plus récente, remplacera celle du téléphone pour :",
+			replaced: "Les modifications de l’export, plus récentes, remplaceront celles du téléphone dans :",
 			leftOut:
 				"Ces éléments ne seront pas conservés, car un plus récent a pris leur place ou leur jour est hors du séjour :",
 			detached: "Un séjour n’a qu’une liste ; celles-ci deviendront des modèles :",
@@ -231,9 +231,9 @@ export const backup = defineStrings({
 			nights_other: "nuits dehors",
 			photos_one: "photo",
 			photos_other: "photos",
-			favourites: "Les endroits où retourner",
+			favourites: "Les endroits où revenir",
 			years: "Années",
-			wantReturn: "Envie d’y retourner",
+			wantReturn: "Envie d’y revenir",
 			trip: "Séjour",
 			stay: "Durée",
 			place: "Lieu",
@@ -303,7 +303,7 @@ export const backup = defineStrings({
 		},
 		sizes: { kb: "{{size}} KB", mb: "{{size}} MB", gb: "{{size}} GB" },
 		remarks: {
-			replaced: "La versión de la exportación, más reciente, sustituirá a la del teléfono en:",
+			replaced: "Los cambios de la exportación, más recientes, sustituirán a los del teléfono en:",
 			leftOut: "Esto no se conservará, porque algo más reciente ocupa su lugar o su día ya no forma parte del viaje:",
 			detached: "Un viaje tiene una sola lista, así que estas pasarán a ser plantillas:",
 			unlinked: "Un viaje tiene una sola entrada, así que estas quedarán sueltas en el cuaderno:",

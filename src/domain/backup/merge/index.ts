@@ -13,7 +13,8 @@ import { mergeGrocery } from "./grocery";
 import { mergeEntries, mergeLists } from "./links";
 import { mergeMeals } from "./meals";
 import { mergePhotos } from "./photos";
-import { amend, byId, newestOfEach } from "./versions";
+import { mergeSettings } from "./settings";
+import { byId, newestOfEach } from "./versions";
 
 /** What a merge does besides adding records, as the names that the camper knows them by. */
 export type Remarks = {
@@ -33,12 +34,6 @@ export type Merge = Change & {
 	/** How many of the export's records belong to nothing on either side. */
 	orphans: number;
 };
-
-/** The purchase is the phone's own, whichever side's choices are newer. */
-function mergeSettings(phone: Snapshot, incoming: Snapshot): Snapshot["settings"] {
-	const { premiumOwned = false, premiumCheckedAt } = phone.settings[0] ?? {};
-	return newestOfEach(phone.settings, incoming.settings).map((each) => amend(each, { premiumOwned, premiumCheckedAt }));
-}
 
 function difference(before: Snapshot, after: Snapshot): Change & Pick<Merge, "added"> {
 	const known = perCollection(COLLECTIONS, (name) => byId<AnyRecord>(before[name]));

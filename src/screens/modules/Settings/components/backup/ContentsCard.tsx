@@ -9,12 +9,13 @@ import CampScene from "../../../../../components/scene/CampScene";
 import type { Counts } from "../../../../../domain/backup/snapshot";
 import { layout, space, themedStyles, usePalette } from "../../../../../theme";
 import { COUNTED } from "./backupText";
+import StageTitle from "./StageTitle";
 import { useRoomForScene } from "./useRoomForScene";
 
 type Props = { title: string; detail: string; counts: Counts; added?: Counts };
 
 const ICONS: Record<(typeof COUNTED)[number], IconName> = {
-	trips: "map-outline",
+	trips: "trail-sign-outline",
 	checklists: "checkbox-outline",
 	meals: "restaurant-outline",
 	entries: "book-outline",
@@ -35,9 +36,7 @@ export default function ContentsCard({ title, detail, counts, added }: Props): R
 				</View>
 			)}
 			<View style={styles.heading}>
-				<AppText role="heading" variant="subtitle">
-					{title}
-				</AppText>
+				<StageTitle title={title} />
 				<AppText variant="caption" tone="muted">
 					{detail}
 				</AppText>

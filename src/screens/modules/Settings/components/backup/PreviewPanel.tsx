@@ -27,13 +27,17 @@ export default function PreviewPanel({ preview, proceed, onCancel }: Props): Rea
 	const format = useFormat();
 	const { source, size, counts, added, remarks, orphans, incoming, changesAnything } = preview;
 	const made = Date.parse(source.exportedAt);
-	const button = changesAnything ? (
-		<Button label={t("backup.restore.proceed")} onPress={proceed} />
+	// Cancel keeps the place that it has during the work, so a late or double tap cannot do the opposite.
+	const buttons = changesAnything ? (
+		<>
+			<Button label={t("backup.restore.proceed")} onPress={proceed} />
+			<Button kind="neutral" label={t("common.cancel")} onPress={onCancel} />
+		</>
 	) : (
 		<Button label={t("common.ok")} onPress={onCancel} />
 	);
 	return (
-		<StagePanel buttons={button}>
+		<StagePanel buttons={buttons}>
 			{incoming.missing > 0 && <RemarkCard text={t("backup.remarks.missing", { count: incoming.missing })} />}
 			{orphans > 0 && <RemarkCard text={t("backup.remarks.orphans", { count: orphans })} />}
 			{REMARKS.filter(([kind]) => remarks[kind].length > 0).map(([kind, icon]) => (

@@ -14,7 +14,7 @@ export default function RemarkCard({ icon = "warning-outline", text, names }: Pr
 			<Icon name={icon} tone="highlight" size={20} />
 			<View style={styles.words}>
 				<AppText variant="smallStrong">{text}</AppText>
-				{names && <AppText variant="small">{names.join("\n")}</AppText>}
+				{names && <AppText variant="small">{names.map((name) => `• ${name}`).join("\n")}</AppText>}
 			</View>
 		</View>
 	);

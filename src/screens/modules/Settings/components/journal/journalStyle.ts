@@ -47,7 +47,7 @@ dd{font-size:15px}
 .album{display:grid;grid-template-columns:repeat(6,1fr);gap:3px}
 .album a{grid-column:span 2;aspect-ratio:4/3;overflow:hidden;background:var(--chip);outline-offset:-3px;break-inside:avoid}
 .of-3 a,.of-5 a,.of-6 a:nth-child(-n+3),.of-8 a:nth-child(-n+5),.of-9 a:nth-child(-n+3){grid-column:span 3;aspect-ratio:3/2}
-.album a:first-child{grid-column:span 6;aspect-ratio:16/9}
+.album a:first-child{grid-column:span 6;aspect-ratio:3/2}
 .album.of-2 a{grid-column:span 3;aspect-ratio:4/3}
 img{display:block;width:100%;height:100%;object-fit:cover}
 .empty,footer{padding:40px 16px;color:var(--muted);text-align:center}
