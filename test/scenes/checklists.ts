@@ -42,7 +42,7 @@ export const checklistsScenes: Scene[] = [
 	{ name: "checklists-new", reach: offerNew },
 	{
 		name: "checklists-starter",
-		reach: steps(offerNew, (app, t) => app.tap(starting(t("checklists.starters.winter.name")))),
+		reach: steps(lists, (app, t) => app.tap(starting(t("checklists.starters.winter.name")))),
 	},
 	{
 		name: "checklists-load",

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type TextInput } from "react-native";
-import { space } from "../../theme";
+import { View, type TextInput } from "react-native";
+import { space, themedStyles } from "../../theme";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
 import FieldError from "./FieldError";
@@ -20,6 +20,7 @@ type Props = {
 /** The field at the foot of a list. It keeps the focus, so items can be added one after another. */
 export default function AddField({ label, onAdd, placeholder = label, options, ref }: Props): ReactNode {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const input = useRef<TextInput>(null);
 	const [{ text, error }, setTyped] = useState<{ text: string; error?: string }>({ text: "" });
 	useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
@@ -56,6 +57,13 @@ export default function AddField({ label, onAdd, placeholder = label, options, r
 	);
 }
 
-const styles = StyleSheet.create({
-	bar: { gap: 6, paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.xs },
-});
+const useStyles = themedStyles((palette) => ({
+	bar: {
+		gap: 6,
+		borderTopColor: palette.border,
+		borderTopWidth: 1,
+		paddingHorizontal: space.md,
+		paddingTop: space.sm,
+		paddingBottom: space.xs,
+	},
+}));

@@ -19,21 +19,23 @@ export default memo(function ItemRow({ item, onEdit }: Props): ReactNode {
 	const name = item.label;
 	return (
 		<SwipeRow onDelete={() => dispatch(commit(deleteItem(item), { undoable: t("checklists.deleted", { name }) }))}>
-			<TickRow
-				label={name}
-				ticked={packed}
-				note={item.quantity > 1 ? `× ${item.quantity}` : undefined}
-				onToggle={() => dispatch(commit(toggleItem(item)))}
-				action={
-					<IconButton
-						icon="create-outline"
-						tone="muted"
-						size={18}
-						label={t("checklists.item.edit", { name })}
-						onPress={() => onEdit(item)}
-					/>
-				}
-			/>
+			{(swiping) => (
+				<TickRow
+					label={name}
+					ticked={packed}
+					note={item.quantity > 1 ? `× ${item.quantity}` : undefined}
+					onToggle={() => !swiping && dispatch(commit(toggleItem(item)))}
+					action={
+						<IconButton
+							icon="ellipsis-vertical"
+							tone="muted"
+							size={16}
+							label={t("checklists.item.edit", { name })}
+							onPress={() => !swiping && onEdit(item)}
+						/>
+					}
+				/>
+			)}
 		</SwipeRow>
 	);
 });

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import ActionRow, { type Action } from "../../../../components/ActionRow";
 import AppText from "../../../../components/AppText";
-import Card from "../../../../components/Card";
 import { useStarterLists } from "../../../../components/checklists/useStarterLists";
 import ScrollPage from "../../../../components/frame/ScrollPage";
-import IconTile from "../../../../components/IconTile";
 import RowsCard from "../../../../components/RowsCard";
 import Vignette from "../../../../components/scene/Vignette";
 import type { ListSource } from "../../../../domain/packing/addItems";
-import { layout, space } from "../../../../theme";
+import { space } from "../../../../theme";
+import StarterTiles from "./StarterTiles";
 
 /** On a shorter screen, the drawing would push the starter lists out of sight. */
 const ROOM_FOR_DRAWING = 800;
@@ -20,7 +19,7 @@ type Props = { title: string; ways: Action[]; onStart(source: ListSource): void 
 /** What an empty list shows: every way to fill it. */
 export default function StartPanel({ title, ways, onStart }: Props): ReactNode {
 	const { t } = useTranslation();
-	const { height, fontScale } = useWindowDimensions();
+	const { height } = useWindowDimensions();
 	const starters = useStarterLists();
 	return (
 		<ScrollPage contentContainerStyle={styles.page}>
@@ -33,19 +32,7 @@ export default function StartPanel({ title, ways, onStart }: Props): ReactNode {
 					{t("checklists.noItemsHint")}
 				</AppText>
 			</View>
-			<View style={styles.tiles}>
-				{starters.map(({ name, icon, items }) => (
-					<Card key={name} onPress={() => onStart({ items })} style={[styles.tile, { minWidth: 130 * fontScale }]}>
-						<AppText variant="smallStrong">{name}</AppText>
-						<View style={layout.spread}>
-							<IconTile name={icon} size={36} />
-							<AppText variant="caption" tone="muted">
-								{t("checklists.items", { count: items.length })}
-							</AppText>
-						</View>
-					</Card>
-				))}
-			</View>
+			<StarterTiles starters={starters} onPick={onStart} />
 			<RowsCard>
 				{ways.map((way) => (
 					<ActionRow key={way.label} {...way} />
@@ -59,14 +46,4 @@ const styles = StyleSheet.create({
 	page: { justifyContent: "center", gap: space.sm },
 	intro: { alignItems: "center", gap: space.xs, marginBottom: space.sm },
 	hint: { maxWidth: 280 },
-	tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-	// The name is read out first and drawn last.
-	tile: {
-		flexBasis: "40%",
-		flexGrow: 1,
-		flexDirection: "column-reverse",
-		justifyContent: "flex-end",
-		gap: space.sm,
-		padding: space.row,
-	},
 });

@@ -10,8 +10,13 @@ import DeleteBackdrop from "./DeleteBackdrop";
 const REACH = 96;
 /** A drag is a swipe once it has gone this far left, unless it first goes as far up or down. */
 const SLOP = 14;
+const SLIDE_MS = 140;
 
-type Props = { onDelete(): Promise<unknown>; children: ReactNode };
+type Props = {
+	onDelete(): Promise<unknown>;
+	/** A mouse ends its drag with a click, which the row must not take for a tap. */
+	children(swiping: boolean): ReactNode;
+};
 
 /**
  * Swipe left to delete. ReanimatedSwipeable mounts two gestures and six animated views for each row; this mounts one of
@@ -24,6 +29,7 @@ export default function SwipeRow({ onDelete, children }: Props): ReactNode {
 	const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
 	const settle = async (deletes: boolean): Promise<void> => {
+		await new Promise((resolve) => setTimeout(resolve, SLIDE_MS));
 		if (deletes && (await onDelete())) return;
 		shift.set(0);
 		setSwiping(false);
@@ -35,14 +41,15 @@ export default function SwipeRow({ onDelete, children }: Props): ReactNode {
 		.onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
 		.onEnd(({ translationX }, released) => {
 			const deletes = released && translationX < -REACH;
-			shift.set(withTiming(deletes ? -width : 0, { duration: 140 }, () => scheduleOnRN(settle, deletes)));
+			shift.set(withTiming(deletes ? -width : 0, { duration: SLIDE_MS }));
+			scheduleOnRN(settle, deletes);
 		});
 
 	return (
 		<GestureDetector gesture={swipe} touchAction="pan-y">
 			<View collapsable={false} style={layout.listRow}>
 				{swiping && <DeleteBackdrop />}
-				<Animated.View style={[shifted, { pointerEvents: swiping ? "none" : "auto" }]}>{children}</Animated.View>
+				<Animated.View style={shifted}>{children(swiping)}</Animated.View>
 			</View>
 		</GestureDetector>
 	);

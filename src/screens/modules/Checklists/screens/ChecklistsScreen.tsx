@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SectionList } from "react-native";
 import Button from "../../../../components/Button";
 import { useSourcePicker } from "../../../../components/checklists/useSourcePicker";
+import { useStarterLists } from "../../../../components/checklists/useStarterLists";
 import EmptyState from "../../../../components/EmptyState";
 import LargeHeader from "../../../../components/frame/LargeHeader";
 import { listProps } from "../../../../components/frame/listProps";
@@ -12,7 +13,7 @@ import { useDialogs } from "../../../../components/overlays/useDialogs";
 import SectionHeading from "../../../../components/SectionHeading";
 import { useRootNavigation } from "../../../../components/useRootNavigation";
 import type { ListSource } from "../../../../domain/packing/addItems";
-import { createTemplate } from "../../../../domain/packing/manageLists";
+import { createTemplate, templateNamed } from "../../../../domain/packing/manageLists";
 import { shelvesOf } from "../../../../domain/packing/shelves";
 import type { Checklist } from "../../../../domain/records/checklist";
 import { commit } from "../../../../store/commit";
@@ -21,6 +22,7 @@ import { selectTripsByPhase } from "../../../../store/selectors";
 import ChecklistRow from "../components/ChecklistRow";
 import FoldHeading from "../components/FoldHeading";
 import PasteSheet from "../components/PasteSheet";
+import StarterTiles from "../components/StarterTiles";
 import { useListActions } from "../useListActions";
 
 export default function ChecklistsScreen(): ReactNode {
@@ -36,6 +38,7 @@ export default function ChecklistsScreen(): ReactNode {
 	const [pasting, setPasting] = useState(false);
 	const [showsPast, setShowsPast] = useState(false);
 	const shelves = useMemo(() => shelvesOf(lists, phases, showsPast), [lists, phases, showsPast]);
+	const untried = useStarterLists().filter(({ name }) => !templateNamed(lists, name));
 
 	const create = async (name = t("checklists.paste.name"), source?: ListSource): Promise<boolean> => {
 		const made = await dispatch(commit(createTemplate(name, source)));
@@ -87,6 +90,14 @@ export default function ChecklistsScreen(): ReactNode {
 					)
 				}
 				renderItem={({ item }) => <ChecklistRow listId={item} onMenu={openMenu} />}
+				ListFooterComponent={
+					untried.length > 0 ? (
+						<>
+							<SectionHeading title={t("checklists.shelves.starters")} />
+							<StarterTiles starters={untried} onPick={(starter) => create(starter.name, starter)} />
+						</>
+					) : null
+				}
 				ListEmptyComponent={
 					empty ? (
 						<EmptyState icon="checkbox-outline" title={t("checklists.none")} message={t("checklists.noneHint")}>
