@@ -37,13 +37,13 @@ export default function ChecklistField({ form: { control }, tripId }: Props): Re
 	};
 
 	return (
-		<Field error={fieldState.error?.message}>
+		<Field>
 			<PickerField
 				label={t("trips.checklist")}
 				icon="chevron-down"
 				value={name && items ? `${name} · ${t("checklists.items", { count: items.length })}` : name}
 				placeholder={t("checklists.field.none")}
-				invalid={fieldState.invalid}
+				error={fieldState.error?.message}
 				onPress={pick}
 			/>
 			{!ownId && !!source && <FieldNote icon="copy-outline" text={t("checklists.field.copies")} />}
