@@ -1,3 +1,4 @@
+import { daysBetween } from "../../src/domain/calendar";
 import { diceFor, type Dice } from "../../src/domain/notebook/dice";
 import type { Size } from "../../src/domain/notebook/photoSize";
 
@@ -137,8 +138,8 @@ function paintCamp(easel: Easel): void {
 
 /** A mountain lake for a sample photo's name, as a JPEG data address. An entry's photos each have their own light. */
 export function paintLandscape(name: string, size: Size): string {
-	const [, entry = name, number = 0] = /(.*)-(\d+)\.jpg/.exec(name) ?? [];
-	const light = LIGHTS[(Math.floor(diceFor(entry).between(0, LIGHTS.length)) + Number(number)) % LIGHTS.length]!;
+	const [, day = "1970-01-01", number = 0] = /^sample-(.{10})-(\d+)/.exec(name) ?? [];
+	const light = LIGHTS[(daysBetween("1970-01-01", day) + Number(number)) % LIGHTS.length]!;
 	const pen = Object.assign(document.createElement("canvas"), size).getContext("2d", { willReadFrequently: true })!;
 	const dice = diceFor(name);
 	const easel = { pen, dice, light, shore: dice.oneOf([700, 740, 780]) };
