@@ -1,5 +1,5 @@
 import type { Camper } from "../helpers/camper";
-import { addPictures, BROKEN_PICTURE, picture, storedPictures } from "../helpers/pictures";
+import { addPictures, BROKEN_PICTURE, picture, storedPictures } from "../helpers/photoSteps";
 import { expect, test } from "./fixtures";
 import { createTrip, pickDay } from "./steps";
 

@@ -20,7 +20,7 @@ async function killBehindCamera({ storage, photos }) {
 	screen.unmount();
 	left.photos.interrupted.push("shot");
 	await openApp(left);
-	await pass();
+	await pass(1000);
 	return left;
 }
 
@@ -68,8 +68,10 @@ test("Save waits for the photos that are still being copied", async () => {
 	const { keep } = photos;
 	photos.keep = (...args) => new Promise((resolve) => setTimeout(() => resolve(keep(...args)), 3000));
 	photos.picks.push(["one", "two"]);
-	for (const name of ["Notebook", /^Mew Lake/, "Edit entry", "Add photo", /^Choose from gallery/, "Save"])
+	for (const name of ["Notebook", /^Mew Lake/, "Edit entry", "Add photo", /^Choose from gallery/, "Save"]) {
 		await tap(name);
+		await pass();
+	}
 	expect(screen.getByText("Copying photo 1 of 2")).toBeOnTheScreen();
 	await pass(7000);
 	expect(screen.queryByText("Save")).toBeNull();

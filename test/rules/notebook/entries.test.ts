@@ -35,7 +35,7 @@ test("editing keeps the trip link and clears what was emptied; deleting leaves t
 test("saving applies the form's order and removals, and saving twice changes nothing", async () => {
 	const { apply, order, files, photos } = await notebookWith("abc");
 	await photos.keep("new", "d.jpg");
-	for (const _ of [1, 2]) {
+	for (let saves = 0; saves < 2; saves++) {
 		await apply(saveEntry("mew", values({ photos: pictures("cda"), openedWith: [..."abc"] })));
 		expect([await order(), files()]).toEqual(["cda", "acd"]);
 	}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import type { PhotoCopy } from "../../../../domain/notebook/photoSize";
 import type { NotebookEntry } from "../../../../domain/records/notebook";
@@ -14,10 +14,12 @@ export default function EntryCover({ entry, copy, style, children }: Props): Rea
 	const styles = useStyles();
 	const photos = usePhotos(entry.id);
 	const cover = photos?.[0];
+	// Drawings follow the words, as photos do, so that they never hold up a screen's first frame.
+	const settled = useDeferredValue(true, false);
 	return (
 		<View style={[styles.frame, style]}>
 			{cover && <PhotoImage name={cover.localUri} copy={copy} />}
-			{photos && !cover && <DrawnCover seed={entry.siteName + entry.date} />}
+			{settled && photos && !cover && <DrawnCover seed={entry.siteName + entry.date} />}
 			{children}
 		</View>
 	);

@@ -49,6 +49,7 @@ export default function NotebookScreen({ navigation }: ScreenProps<"Notebook">):
 			<SectionList
 				{...listProps}
 				key={columns}
+				initialNumToRender={grid ? 3 : 4}
 				sections={sections}
 				stickySectionHeadersEnabled={false}
 				ListHeaderComponent={entries.length > 0 ? <FilterBar filters={filters} onChange={setFilters} /> : null}
