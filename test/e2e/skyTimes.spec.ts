@@ -107,7 +107,7 @@ test("the arrows, the calendar and a coming phase change the day, and today foll
 	await pickDay(app, "Date", "2027-07-16");
 	await app.tap("Previous day");
 	await expect(app.text("8:44 PM")).toBeVisible();
-	await app.tap("Full moon, Jul 18");
+	await app.tap("Jul 18 Full moon");
 	await expect(app.role("heading", "Full moon")).toBeVisible();
 	await app.tap("Today");
 	await page.clock.fastForward("15:00:00");

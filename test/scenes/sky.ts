@@ -39,7 +39,7 @@ function overview(name: string, seed: string, trip: RegExp, open = false): Scene
 export const skyScenes: Scene[] = [
 	skyTimes("today", "seed=demo&location=45,-75"),
 	skyTimes("night", "seed=demo&location=45,-75", toFoot),
-	skyTimes("full-moon", "location=-41,-72", (app, t) => app.tap(new RegExp(`^${t("sky.moon.phases.full")}`)), toFoot),
+	skyTimes("full-moon", "location=-41,-72", (app, t) => app.tap(new RegExp(t("sky.moon.phases.full"))), toFoot),
 	skyTimes("clock-change", "location=45,-75", at("2027-11-07T19:00-05:00"), placeSheet, (app) =>
 		app.role("radio").first().click(),
 	),

@@ -1,11 +1,12 @@
 import type { Place } from "../place";
 import { crossings } from "./crossings";
 import { dayLength, eventsInOrder, type SkyEvent } from "./daylight";
+import { shownLength } from "./days";
 import { goldenWindows, type GoldenWindow } from "./goldenWindows";
 import { legsOf } from "./legs";
 import { dayPhase, type DayPhase } from "./moonCalendar";
 import { ALTITUDES, skyDay, type SkyDay } from "./skyDay";
-import type { Span } from "./spans";
+import { spansAbove, type Span } from "./spans";
 import { DAY } from "./time";
 import { tracksOver } from "./track";
 
@@ -44,14 +45,13 @@ function usableLight(place: Place, day: SkyDay): Almanac["light"] {
 export function almanac(place: Place, { start, end }: Span): Almanac {
 	const day = skyDay(place, start, end);
 	const before = skyDay(place, start - DAY, start);
-	const daylight = dayLength(day);
 	return {
 		...day,
 		place,
 		windows: goldenWindows(place, day),
 		phase: dayPhase(day),
-		daylight,
-		gain: isOrdinary(day) && isOrdinary(before) ? daylight - dayLength(before) : undefined,
+		daylight: shownLength(spansAbove(day.sun, day)),
+		gain: isOrdinary(day) && isOrdinary(before) ? dayLength(day) - dayLength(before) : undefined,
 		light: isOrdinary(day) ? usableLight(place, day) : {},
 		sunAfter: nextSunEvent(place, end),
 	};

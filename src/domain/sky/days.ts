@@ -1,6 +1,6 @@
 import { dayOf, shiftDay, startOf, type Day } from "../calendar";
 import type { TripDates } from "../trips/status";
-import type { Span } from "./spans";
+import { totalLength, type Span } from "./spans";
 import { MINUTE, SKY_YEARS } from "./time";
 
 const FIRST_DAY = `${SKY_YEARS.first}-01-01`;
@@ -25,4 +25,9 @@ export function tripSkyDay({ arrivalDate, departureDate }: TripDates, today: Day
 export function nearestMinute(time: number): number {
 	const rounded = Math.round(time / MINUTE) * MINUTE;
 	return dayOf(rounded) > dayOf(time) ? rounded - MINUTE : rounded;
+}
+
+/** The time between the ends as they are shown, so that a camper's own subtraction agrees. */
+export function shownLength(spans: readonly Span[]): number {
+	return totalLength(spans.map(({ start, end }) => ({ start: nearestMinute(start), end: nearestMinute(end) })));
 }

@@ -3,7 +3,7 @@ export { bodyPosition, type Body, type SkyPosition } from "./bodyPosition";
 export type { Crossings } from "./crossings";
 export { darkHours, type DarkHours, type NoDarkReason } from "./darkHours";
 export { allDay, dayLength, eventsInOrder, sunCurve, type CurvePoint, type SkyEvent } from "./daylight";
-export { daySpan, nearestMinute, nearestSkyDay, tripSkyDay } from "./days";
+export { daySpan, nearestMinute, nearestSkyDay, shownLength, tripSkyDay } from "./days";
 export { goldenWindows, type GoldenKind, type GoldenWindow } from "./goldenWindows";
 export { horizonMatrix } from "./horizon";
 export {

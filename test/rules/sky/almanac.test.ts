@@ -30,6 +30,11 @@ test("a dusk after midnight is not the last light of the evening that follows", 
 	expect(light).toEqual({ rise: expect.any(Number), set: undefined });
 });
 
+test("the day's length is the time between its sunrise and sunset as they are shown", () => {
+	// 5:55:40 to 20:14:19 shows as 5:56 to 20:14.
+	expect(almanac(ONTARIO, dayFrom("2027-08-10T00:00-04:00")).daylight).toBe(14 * HOUR + 18 * MINUTE);
+});
+
 test("a July day is shorter than the one before", () => {
 	expect(almanac(ONTARIO, JULY).gain / MINUTE).toBeCloseTo(-1.6, 0);
 });

@@ -25,7 +25,7 @@ export default function ComingPhasesRow({ place, from, onPick }: Props): ReactNo
 				const name = t(`sky.moon.phases.${phase.name}`);
 				const date = format.day(day, "short");
 				return (
-					<Tap key={phase.name} aria-label={`${name}, ${date}`} onPress={() => onPick(day)} style={styles.phase}>
+					<Tap key={phase.name} onPress={() => onPick(day)} style={styles.phase}>
 						<MoonDisc phase={phase} place={place} size={32} />
 						<AppText variant="captionStrong" center maxFontSizeMultiplier={1.3} style={styles.date}>
 							{date}

@@ -8,7 +8,7 @@ import Card from "../../../../../components/Card";
 import { fir } from "../../../../../components/scene/shapes";
 import StarField from "../../../../../components/scene/StarField";
 import { dayOf } from "../../../../../domain/calendar";
-import { darkHours, type Almanac } from "../../../../../domain/sky";
+import { darkHours, shownLength, type Almanac } from "../../../../../domain/sky";
 import { useFormat } from "../../../../../i18n/locale";
 import { durationText, spanText } from "../../../../../i18n/skyText";
 import { layout, PaletteContext, palettes, premiumColors, space } from "../../../../../theme";
@@ -32,7 +32,7 @@ export default function DarkHoursCard({ sky, now, onOpenMap }: Props): ReactNode
 			]
 		: moonless.map((span) => ({
 				headline: spanText(format, span, sky),
-				note: `${durationText(t, span.end - span.start)} · ${format.dayRange(dayOf(span.start), dayOf(span.end))}`,
+				note: `${durationText(t, shownLength([span]))} · ${format.dayRange(dayOf(span.start), dayOf(span.end))}`,
 			}));
 
 	return (
