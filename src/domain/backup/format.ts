@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import { strToU8 } from "fflate";
 import * as v from "valibot";
 import { COLLECTIONS, FORMAT, perCollection, SCHEMAS, type AnyRecord, type Collection } from "../records/collections";
@@ -38,14 +39,20 @@ const INCOMING: Record<Collection, v.GenericSchema<unknown, AnyRecord>> = {
 	),
 };
 
+// The app compares times as text, so one that a script has written with an offset is brought back to UTC.
+const inUtc = v.pipe(
+	timestamp,
+	v.transform((time) => parseISO(time).toJSON()),
+	v.string(),
+);
+const appTime = v.union([v.pipe(v.string(), v.regex(/T[\d:]{8}\.\d{3}Z$/)), inUtc]);
+const timesSchema = v.looseObject({ id: v.string(), updatedAt: appTime, createdAt: v.optional(appTime) });
+
 const labelSchema = v.object({ app: v.literal("campluna"), format: v.number() });
 const manifestSchema = v.object({
 	...labelSchema.entries,
 	format: v.literal(FORMAT),
-	exportedAt: v.pipe(
-		timestamp,
-		v.check((time) => !Number.isNaN(Date.parse(time))),
-	),
+	exportedAt: inUtc,
 	parts: v.object(perCollection(COLLECTIONS, () => wholeNumber(1, LIMITS.recordBytes / PART_LENGTH + 1))),
 });
 export type Manifest = v.InferOutput<typeof manifestSchema>;
@@ -89,8 +96,9 @@ export function decodeManifest(bytes: Uint8Array): Manifest {
 export function decodeRecords(collection: Collection, file: string, bytes: Uint8Array): AnyRecord[] {
 	const values = decodeJson(file, bytes);
 	if (!Array.isArray(values)) throw new Refusal({ kind: "damaged", file });
+	const schema = v.pipe(INCOMING[collection], v.any(), timesSchema);
 	return values.map((value, index) => {
-		const result = v.safeParse(INCOMING[collection], value, { abortEarly: true });
+		const result = v.safeParse(schema, value, { abortEarly: true });
 		if (result.success) return result.output;
 		throw new Refusal({ kind: "invalid", file, record: index + 1, field: v.getDotPath(result.issues[0]) ?? "id" });
 	});

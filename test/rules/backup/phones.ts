@@ -1,10 +1,7 @@
 import { demo } from "../../../dev/seeds/demo";
-import { createI18n } from "../../../src/i18n";
-import { createFormat } from "../../../src/i18n/format";
-import { journalWriter } from "../../../src/screens/modules/Settings/components/journal/journalHtml";
 import { exportJournal } from "../../../src/store/backup/export";
 import { previewRestore, restore } from "../../../src/store/backup/restore";
-import { palettes } from "../../../src/theme/palettes";
+import { journalIn } from "../../helpers/exportJournal";
 import { everything, launch, run } from "../../helpers/store";
 import { memoryArchive, memoryFile } from "../../standIns/memoryArchive";
 import { memoryPhotos } from "../../standIns/memoryPhotos";
@@ -31,15 +28,7 @@ export async function act(phone, plan) {
 export const demoPhone = async () => act(await emptyPhone(), demo(12));
 
 export async function exportFrom(phone, { tag = "en-US", onProgress = goOn } = {}) {
-	const today = "2027-07-01";
-	const journal = journalWriter({
-		t: createI18n(tag).t,
-		tag,
-		format: createFormat({ tag, today }),
-		palette: palettes.basecamp,
-		today,
-	});
-	const exported = await phone.store.dispatch(exportJournal(phone, journal, onProgress));
+	const exported = await phone.store.dispatch(exportJournal(phone, journalIn(tag), onProgress));
 	return { ...exported, zip: phone.archive.files.get(exported.name) };
 }
 

@@ -74,6 +74,10 @@ test.each([
 		),
 	],
 	["with an older export inside", repack(zip, (files) => ({ "old/campluna.json": strToU8("{}"), ...files }))],
+	...["2027-01-06T00:00:00+05:30", "2027-01-05 19:30:00+0100", "2027-01-05T18:30:00Z"].map((time) => [
+		`with a time written as ${time}`,
+		withFirst("trips", { createdAt: time, updatedAt: time }),
+	]),
 	["with bytes after its end", Buffer.concat([zip, Buffer.alloc(500)])],
 	[
 		"with its JSON saved by Notepad",
@@ -136,6 +140,7 @@ test.each([
 		() => withFirst("trips", { arrivalDate: "2027-06-01", departureDate: "2027-07-31" }),
 		invalid("trips", "departureDate"),
 	],
+	["a time on no day", () => withFirst("items", { updatedAt: "2027-02-31T00:00:00Z" }), invalid("items", "updatedAt")],
 	["an id that means more", () => withFirst("entries", { id: "__proto__" }), invalid("entries", "id")],
 	["a path for a photo's name", () => withFirst("photos", { localUri: "../../x.jpg" }), invalid("photos", "localUri")],
 	["a second kind of settings", () => withFirst("settings", { id: "other" }), invalid("settings", "id")],

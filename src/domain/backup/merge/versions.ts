@@ -1,18 +1,10 @@
-import { parseISO } from "date-fns/parseISO";
-
 type Version = { id: string; updatedAt: string };
 
 export function byId<T extends { id: string }>(records: readonly T[]): Map<string | undefined, T> {
 	return new Map(records.map((record) => [record.id, record]));
 }
 
-/** Whether `a` was saved after `b`. Times that the app wrote compare as text; others may carry an offset. */
-export function isNewer(a: Version, b: Version): boolean {
-	const [first, second] = [a.updatedAt, b.updatedAt];
-	const alike =
-		first.length === second.length && first[10] === second[10] && first.endsWith("Z") && second.endsWith("Z");
-	return alike ? first > second : parseISO(first) > parseISO(second);
-}
+const isNewer = (a: Version, b: Version): boolean => a.updatedAt > b.updatedAt;
 
 /** Among equals, the order given stands. */
 export function newestFirst<T extends Version>(records: readonly T[]): T[] {
