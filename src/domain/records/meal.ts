@@ -32,3 +32,4 @@ export const ingredientSchema = v.object({
 	sortOrder: wholeNumber(0),
 });
 export type Ingredient = v.InferOutput<typeof ingredientSchema>;
+export type IngredientValues = Pick<Ingredient, "name" | "quantity" | "unit">;
