@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import AppText from "../../../../components/AppText";
+import Icon from "../../../../components/Icon";
+import Tap from "../../../../components/Tap";
+import { layout, radius, themedStyles } from "../../../../theme";
+import type { GridMetrics } from "../useGridMetrics";
+
+type Props = {
+	label: string;
+	slotName: string;
+	title?: string;
+	isToday: boolean;
+	metrics: GridMetrics;
+	onPress(): void;
+};
+
+const LETTER_WIDTH = 0.56;
+
+/** The largest size, within what stays readable, at which the title's longest word is not broken. */
+function sizeFor(title: string, width: number): { fontSize: number; lineHeight: number } {
+	const longest = Math.max(...title.split(/[\s-]/).map((word) => word.length));
+	const fontSize = Math.max(11, Math.min(width > 100 ? 15 : 13, Math.floor(width / (longest * LETTER_WIDTH))));
+	return { fontSize, lineHeight: fontSize + 3 };
+}
+
+export default function MealCell({ label, slotName, title, isToday, metrics, onPress }: Props): ReactNode {
+	const styles = useStyles();
+	return (
+		<Tap
+			aria-label={label}
+			onPress={onPress}
+			style={[styles.cell, metrics.cell, title ? styles.planned : styles.empty, isToday && styles.today]}
+		>
+			{metrics.folded && (
+				<AppText variant="tiny" tone="muted" numberOfLines={1}>
+					{slotName}
+				</AppText>
+			)}
+			{title ? (
+				<AppText
+					variant="captionStrong"
+					center
+					numberOfLines={metrics.folded || metrics.textWidth > 100 ? 3 : 4}
+					android_hyphenationFrequency="normal"
+					style={[styles.title, sizeFor(title, metrics.textWidth)]}
+				>
+					{title}
+				</AppText>
+			) : (
+				<Icon name="add" tone="accent" size={20} />
+			)}
+		</Tap>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	cell: { ...layout.center, borderRadius: radius.field, borderWidth: 1 },
+	planned: { backgroundColor: palette.card, borderColor: palette.border },
+	empty: { borderColor: `${palette.muted}66`, borderStyle: "dashed" },
+	today: { borderColor: palette.highlight },
+	title: { alignSelf: "stretch" },
+}));
