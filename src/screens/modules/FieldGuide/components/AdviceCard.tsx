@@ -4,15 +4,15 @@ import AppText from "../../../../components/AppText";
 import Card from "../../../../components/Card";
 import { findTopic } from "../../../../content/firstAid";
 import type { Hazard } from "../../../../domain/fieldGuide/species";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { layout, space, themedStyles } from "../../../../theme";
-import { useSpeciesText } from "../useSpeciesText";
 import FirstAidButton from "./FirstAidButton";
 
 type Props = { hazard: Hazard };
 
 export default function AdviceCard({ hazard }: Props): ReactNode {
 	const styles = useStyles();
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const topic = findTopic(hazard.topicId);
 	return (
 		<Card style={styles.card}>

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../../components/Button";
 import { useRootNavigation } from "../../../../components/useRootNavigation";
 import type { Topic } from "../../../../domain/firstAid/topic";
-import { useSpeciesText } from "../useSpeciesText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 
 type Props = { topic: Topic };
 
 export default function FirstAidButton({ topic }: Props): ReactNode {
 	const { t } = useTranslation();
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const navigation = useRootNavigation();
 	return (
 		<Button

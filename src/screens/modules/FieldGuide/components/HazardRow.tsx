@@ -6,14 +6,14 @@ import Card from "../../../../components/Card";
 import Icon from "../../../../components/Icon";
 import { useRootNavigation } from "../../../../components/useRootNavigation";
 import type { Hazard } from "../../../../domain/fieldGuide/species";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { layout, space } from "../../../../theme";
-import { useSpeciesText } from "../useSpeciesText";
 
 type Props = { hazard: Hazard };
 
 export default function HazardRow({ hazard: { label, topicId } }: Props): ReactNode {
 	const { t } = useTranslation();
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const navigation = useRootNavigation();
 	return (
 		<Card onPress={() => navigation.navigate("FirstAidTopic", { topicId })} style={styles.row}>

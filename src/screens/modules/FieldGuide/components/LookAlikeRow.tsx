@@ -6,15 +6,15 @@ import Tap from "../../../../components/Tap";
 import { useRootNavigation } from "../../../../components/useRootNavigation";
 import { findSpecies } from "../../../../content/fieldGuide";
 import type { LookAlike } from "../../../../domain/fieldGuide/species";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { layout, space } from "../../../../theme";
-import { useSpeciesText } from "../useSpeciesText";
 import Thumbnail from "./Thumbnail";
 
 type Props = { lookAlike: LookAlike };
 
 /** How to tell two species apart. It opens the other one if the guide has it. */
 export default function LookAlikeRow({ lookAlike }: Props): ReactNode {
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const navigation = useRootNavigation();
 	const other = lookAlike.id === undefined ? undefined : findSpecies(lookAlike.id);
 	const difference = <AppText>{text(lookAlike.text)}</AppText>;

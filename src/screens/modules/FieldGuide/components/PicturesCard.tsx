@@ -7,15 +7,15 @@ import Chip from "../../../../components/Chip";
 import { useServices } from "../../../../components/providers/useServices";
 import { PAPER, PICTURE_KINDS, PICTURE_SIZE } from "../../../../domain/fieldGuide/pictures";
 import type { Species } from "../../../../domain/fieldGuide/species";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { layout, space } from "../../../../theme";
-import { useSpeciesText } from "../useSpeciesText";
 import Picture from "./Picture";
 
 type Props = { species: Species };
 
 export default function PicturesCard({ species }: Props): ReactNode {
 	const { t } = useTranslation();
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const { Pager } = useServices();
 	const [page, setPage] = useState(0);
 	// A pager takes its page only when it mounts, so a chip starts a new one.

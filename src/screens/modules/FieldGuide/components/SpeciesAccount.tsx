@@ -9,8 +9,8 @@ import RowsCard from "../../../../components/RowsCard";
 import SectionHeading from "../../../../components/SectionHeading";
 import { kindOf, type Species } from "../../../../domain/fieldGuide/species";
 import { useLocale } from "../../../../i18n/locale";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { layout, space } from "../../../../theme";
-import { useSpeciesText } from "../useSpeciesText";
 import AdviceCard from "./AdviceCard";
 import HazardRow from "./HazardRow";
 import LookAlikeRow from "./LookAlikeRow";
@@ -21,7 +21,7 @@ type Props = { species: Species };
 /** All that the guide says of a species. The features come first, so that they share the screen with their plate. */
 export default memo(function SpeciesAccount({ species }: Props): ReactNode {
 	const { t } = useTranslation();
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const { hazard, features, lookAlikes } = species;
 	const otherNames = species.otherNames[useLocale().language];
 	return (

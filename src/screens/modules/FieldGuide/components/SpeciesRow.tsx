@@ -6,13 +6,13 @@ import Card from "../../../../components/Card";
 import Icon from "../../../../components/Icon";
 import { useRootNavigation } from "../../../../components/useRootNavigation";
 import type { Match } from "../../../../domain/fieldGuide/searchSpecies";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { layout, space } from "../../../../theme";
-import { useSpeciesText } from "../useSpeciesText";
 import Thumbnail from "./Thumbnail";
 
 export default memo(function SpeciesRow({ species, otherName }: Match): ReactNode {
 	const { t } = useTranslation();
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const navigation = useRootNavigation();
 	return (
 		<Card onPress={() => navigation.navigate("SpeciesDetail", { speciesId: species.id })} style={styles.row}>

@@ -5,15 +5,15 @@ import Header from "../../../../components/frame/Header";
 import Screen from "../../../../components/frame/Screen";
 import ScrollPage from "../../../../components/frame/ScrollPage";
 import { findSpecies } from "../../../../content/fieldGuide";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { COLUMN_WIDTH, layout, space } from "../../../../theme";
 import type { ScreenProps } from "../../../../types/navigation";
 import PicturesCard from "../components/PicturesCard";
 import SpeciesAccount from "../components/SpeciesAccount";
-import { useSpeciesText } from "../useSpeciesText";
 
 export default function SpeciesDetailScreen({ route }: ScreenProps<"SpeciesDetail">): ReactNode {
 	const { t } = useTranslation();
-	const text = useSpeciesText();
+	const text = useGuideText();
 	const [pastName, setPastName] = useState(false);
 	const { width, height } = useWindowDimensions();
 	const species = findSpecies(route.params.speciesId);
