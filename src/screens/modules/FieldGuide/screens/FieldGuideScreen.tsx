@@ -17,6 +17,9 @@ import SpeciesRow from "../components/SpeciesRow";
 
 const NO_FILTER: Filter = { category: "all", harmfulOnly: false };
 
+/** One screenful opens, and the rest of this short list follows in small batches, so that scrolling mounts nothing. */
+const WINDOW = { initialNumToRender: 6, maxToRenderPerBatch: 6, windowSize: 17 };
+
 export default function FieldGuideScreen(): ReactNode {
 	const { t } = useTranslation();
 	const { language } = useLocale();
@@ -31,6 +34,7 @@ export default function FieldGuideScreen(): ReactNode {
 		<Screen header={<Header title={t("screens.FieldGuide")} />}>
 			<FlatList
 				{...listProps}
+				{...WINDOW}
 				data={rows}
 				keyExtractor={({ species }) => species.id}
 				ListHeaderComponent={
