@@ -75,7 +75,7 @@ export function fling(camera: Camera, { y, dx, dy }: Drag, size: Size): Camera {
 export function drag(camera: Camera, move: Drag, size: Size): Camera {
 	const { goal } = fling(camera, move, size);
 	const attitude = product(goal, inverse(camera.goal), camera.view.attitude);
-	return { view: { ...camera.view, attitude }, goal, following: false };
+	return { ...camera, view: { ...camera.view, attitude }, goal, following: false };
 }
 
 export function zoom(camera: Camera, factor: number): Camera {

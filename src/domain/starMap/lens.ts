@@ -2,7 +2,7 @@ import type { Matrix, Vector } from "../sky";
 import { DEGREE } from "../sky/angles";
 import type { Attitude } from "./attitude";
 import { rotate } from "./rotation";
-import { dot, transform } from "./vectors";
+import { addScaled, dot, transform, unit } from "./vectors";
 
 /** Points from the map's top left corner. */
 export type Point = { x: number; y: number };
@@ -19,16 +19,24 @@ export type Lens = Size & {
 	forward: Vector;
 	/** Points from the middle of the map to what lies 90° off it. */
 	scale: number;
-	/** Radians from the middle of the map to a corner. */
+	/** Radians from the middle of the map to a corner of what is drawn. */
 	reach: number;
 };
 
+/** Points drawn beyond each edge of the map, so that a picture can be slid a little before it is drawn again. */
+export const OVERSCAN = 56;
+
 /** However narrow the window, its corners stay well short of the point behind the viewer, which has no image. */
-const FURTHEST_CORNER = Math.tan((110 * DEGREE) / 2);
+const FURTHEST_CORNER = Math.tan((112 * DEGREE) / 2);
+
+/** Points from the middle of the map to a corner of what is drawn. */
+export function cornerOf({ width, height }: Size): number {
+	return Math.hypot(width / 2 + OVERSCAN, height / 2 + OVERSCAN);
+}
 
 /** A lens on directions given as (east, north, up). */
 export function lensOf({ attitude, field }: View, { width, height }: Size): Lens {
-	const corner = Math.hypot(width, height) / 2;
+	const corner = cornerOf({ width, height });
 	const scale = Math.max(Math.min(width, height) / 2 / Math.tan((field * DEGREE) / 4), corner / FURTHEST_CORNER);
 	return {
 		width,
@@ -47,12 +55,23 @@ export function turnLens(lens: Lens, matrix: Matrix): Lens {
 	return { ...lens, right: transform(matrix, right), up: transform(matrix, up), forward: transform(matrix, forward) };
 }
 
-export function project(lens: Lens, direction: Vector): Point {
-	const stretch = lens.scale / Math.max(1 + dot(direction, lens.forward), 1e-9);
+export function project({ right, up, forward, scale, width, height }: Lens, direction: Vector): Point {
+	const { 0: x, 1: y, 2: z } = direction;
+	const stretch = scale / (1 + x * forward[0] + y * forward[1] + z * forward[2] + 1e-12);
 	return {
-		x: lens.width / 2 + dot(direction, lens.right) * stretch,
-		y: lens.height / 2 - dot(direction, lens.up) * stretch,
+		x: width / 2 + (x * right[0] + y * right[1] + z * right[2]) * stretch,
+		y: height / 2 - (x * up[0] + y * up[1] + z * up[2]) * stretch,
 	};
+}
+
+export function unproject({ right, up, forward, scale, width, height }: Lens, point: Point): Vector {
+	const x = (point.x - width / 2) / scale;
+	const y = (height / 2 - point.y) / scale;
+	return unit(addScaled(addScaled(addScaled(forward, forward, -x * x - y * y), right, 2 * x), up, 2 * y));
+}
+
+export function distance(a: Point, b: Point): number {
+	return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
 /** Whether anything within `spread` radians of the direction can be on the map. */

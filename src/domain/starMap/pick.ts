@@ -1,7 +1,18 @@
 import { sortBy } from "../lists";
 import type { Label } from "./drawing/labels";
 import { radiusOf } from "./drawing/sizes";
-import { boxAround, lensOf, mayShow, overlap, project, turnLens, type Point, type Size, type View } from "./lens";
+import {
+	boxAround,
+	distance,
+	lensOf,
+	mayShow,
+	overlap,
+	project,
+	turnLens,
+	type Point,
+	type Size,
+	type View,
+} from "./lens";
 import { objectsOf, type Sky } from "./skyNow";
 import type { SkyObject } from "./skyObject";
 import { clamp } from "./vectors";
@@ -27,9 +38,8 @@ export function pick(sky: Sky, view: View, size: Size, labels: readonly Label[],
 	const points = [...sky.bodies, ...sky.stars]
 		.filter(({ direction }) => mayShow(lens, direction))
 		.map((object) => {
-			const { x, y } = at(object);
 			const pull = Math.min(PULL * radiusOf(object), STRONGEST_PULL);
-			return { object, miss: Math.hypot(x - tap.x, y - tap.y), pull };
+			return { object, miss: distance(at(object), tap), pull };
 		});
 	const lines = sky.constellations
 		.filter(({ direction, spread }) => mayShow(lens, direction, spread))

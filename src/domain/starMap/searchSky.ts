@@ -10,7 +10,9 @@ const SUGGESTED_MAGNITUDE = 2.1;
 const folded = new WeakMap<readonly string[], string[]>();
 
 function foldedNames({ searchNames }: SkyObject): string[] {
-	const names = folded.get(searchNames) ?? searchNames.map(fold);
+	// People type both "Orion's Belt" and "Orions Belt".
+	const spellings = (name: string): string[] => (name.includes("’") ? [name, name.replace("’", "")] : [name]);
+	const names = folded.get(searchNames) ?? searchNames.flatMap(spellings).map(fold);
 	folded.set(searchNames, names);
 	return names;
 }

@@ -36,7 +36,7 @@ export const starMap = defineStrings({
 			constellation: "Constellation",
 			asterism: "Star pattern",
 			cluster: "Star cluster",
-			galaxy: "Heart of our galaxy",
+			galaxy: "Our galaxy’s bright core",
 			planet: "Planet",
 			moon: "Earth’s satellite",
 			sun: "Never look straight at it",
@@ -52,7 +52,7 @@ export const starMap = defineStrings({
 			title: "Find in the sky",
 			field: "Star, planet or constellation",
 			none: "Nothing by that name",
-			advice: "Check the spelling, or try Vega, Saturn or Big Dipper.",
+			advice: "Check the spelling, or try Vega, Saturn or Orion.",
 		},
 	},
 	fr: {

@@ -1,6 +1,6 @@
 import type { CompassPoint } from "../compassPoints";
 import { guideTo } from "../guide";
-import { axesAt, lensOf, mayShow, middleOfMap, project, turnLens, type Box, type Size, type View } from "../lens";
+import { axesAt, isOnMap, lensOf, middleOfMap, project, turnLens, type Box, type Size, type View } from "../lens";
 import { positionIn, type Sky } from "../skyNow";
 import { isFigure, type SkyObject, type Star } from "../skyObject";
 import { bodyDiscs, type BodyDisc } from "./bodies";
@@ -74,7 +74,7 @@ export function drawFrame(chart: Chart, view: View, size: Size, covered: readonl
 	const growth = growthAt(view.field);
 	const discsOf = (objects: readonly SkyObject[], radius: (object: SkyObject) => number): Disc[] =>
 		objects
-			.filter(({ direction }) => mayShow(lens, direction))
+			.filter(({ direction }) => isOnMap(lens, project(lens, direction)))
 			.map((object) => ({ ...project(lens, object.direction), radius: radius(object) * growth }));
 
 	const guidance = chosen && guideTo(local, positionIn(sky, chosen), covered);

@@ -1,5 +1,5 @@
 import type { Vector } from "../../sky";
-import { axesAt, bearingOn, middleOfMap, type Lens, type Point } from "../lens";
+import { axesAt, bearingOn, cornerOf, middleOfMap, type Lens, type Point } from "../lens";
 import { clamp } from "../vectors";
 import { through } from "./paths";
 
@@ -14,7 +14,7 @@ export type Ground = {
 };
 
 const ZENITH: Vector = [0, 0, 1];
-const STEPS = 40;
+const STEPS = 32;
 /** A straight horizon would need a dome of endless size. */
 const FLATTEST_DOME = 0.4;
 
@@ -26,7 +26,7 @@ export function groundOf(lens: Lens): Ground {
 	const rise = clamp(lens.forward[2], -1, 1) || 1e-9;
 	const curvature = rise / lens.scale;
 	const nearest = -lens.scale * Math.tan(Math.asin(rise) / 2);
-	const corner = Math.hypot(lens.width, lens.height) / 2;
+	const corner = cornerOf(lens);
 	const place = axesAt(middleOfMap(lens), bearingOn(lens, ZENITH));
 
 	const radius = lens.scale / Math.max(rise, FLATTEST_DOME);

@@ -26,26 +26,34 @@ export type Tag = {
 export type Label = Box & { tag: Tag };
 
 const ALWAYS = -Infinity;
-const MOST_LABELS = 28;
+const MOST_LABELS = 24;
 const FIRST_MAGNITUDE = 1.6;
 const POLARIS = "HR 424";
 /** A constellation is named as early as a star this much brighter than its own brightest. */
 const FIGURE_BONUS = 1.9;
+/** Under the ground, only the brightest are named. */
+const SET_PENALTY = 1.2;
+/** The closest zoom of the smallest phone reaches this magnitude, and names everything. */
+const LAST_NAMED = 3.6;
 
 export function tagOf(sky: Sky, object: SkyObject, textScale: number): Tag {
 	const { id, kind, name } = object;
 	const direction = (isFigure(object) && object.nameSpot) || object.direction;
 	const style = kind === "constellation" ? "constellation" : "magnitude" in object ? "star" : "body";
 	const magnitude = "magnitude" in object && id !== POLARIS ? object.magnitude : ALWAYS;
+	const belowHorizon = transform(sky.toHorizon, direction)[2] < 0;
 	return {
 		id,
 		text: name,
 		style,
 		...measureLabel(name, style, textScale),
 		direction,
-		belowHorizon: transform(sky.toHorizon, direction)[2] < 0,
+		belowHorizon,
 		clearance: kind === "constellation" ? 0 : radiusOf(object) || 8,
-		magnitude: isFigure(object) ? magnitude - FIGURE_BONUS : magnitude,
+		magnitude: Math.min(
+			LAST_NAMED,
+			magnitude - (isFigure(object) ? FIGURE_BONUS : 0) + (belowHorizon ? SET_PENALTY : 0),
+		),
 	};
 }
 

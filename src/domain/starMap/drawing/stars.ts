@@ -1,21 +1,21 @@
-import { isOnMap, mayShow, project, type Lens } from "../lens";
+import { isOnMap, mayShow, OVERSCAN, project, type Lens } from "../lens";
 import type { Figure, Line, Star } from "../skyObject";
-import { dot } from "../vectors";
-import { dotAt, through } from "./paths";
+import { dotAt, segment } from "./paths";
 import { STAR_CLASSES } from "./sizes";
-
-const MARGIN = 6;
 
 /** A path for each of STAR_CLASSES, from stars that come brightest first. */
 export function starPaths(lens: Lens, stars: readonly Star[]): string[] {
 	const nearest = Math.cos(lens.reach);
+	const [x, y, z] = lens.forward;
 	let next = 0;
 	return STAR_CLASSES.map(({ brighterThan }) => {
 		let path = "";
 		for (let star = stars[next]; star && star.magnitude < brighterThan; star = stars[++next]) {
-			if (dot(star.direction, lens.forward) < nearest) continue;
-			const point = project(lens, star.direction);
-			if (isOnMap(lens, point, MARGIN)) path += dotAt(point);
+			// Written out, since without a JIT a call for every star would be much of the frame.
+			const { direction } = star;
+			if (direction[0] * x + direction[1] * y + direction[2] * z < nearest) continue;
+			const point = project(lens, direction);
+			if (isOnMap(lens, point, OVERSCAN)) path += dotAt(point.x, point.y);
 		}
 		return path;
 	});
@@ -29,18 +29,17 @@ function gapAround({ magnitude }: Star): number {
 function linePath(lens: Lens, { from, to }: Line, growth: number): string {
 	const start = project(lens, from.direction);
 	const end = project(lens, to.direction);
+	if (Math.max(start.x, end.x) < -OVERSCAN || Math.min(start.x, end.x) > lens.width + OVERSCAN) return "";
+	if (Math.max(start.y, end.y) < -OVERSCAN || Math.min(start.y, end.y) > lens.height + OVERSCAN) return "";
 	const dx = end.x - start.x;
 	const dy = end.y - start.y;
 	const length = Math.sqrt(dx * dx + dy * dy);
 	// A line that passes behind the viewer has its ends far off opposite sides of the map.
-	if (length > lens.scale || !isOnMap(lens, start, length) || !isOnMap(lens, end, length)) return "";
+	if (length > lens.scale) return "";
 	const first = (gapAround(from) * growth) / length;
 	const last = 1 - (gapAround(to) * growth) / length;
 	if (first >= last) return "";
-	return through([
-		{ x: start.x + dx * first, y: start.y + dy * first },
-		{ x: start.x + dx * last, y: start.y + dy * last },
-	]);
+	return segment(start.x + dx * first, start.y + dy * first, start.x + dx * last, start.y + dy * last);
 }
 
 export function figuresPath(lens: Lens, figures: readonly Figure[], growth: number): string {

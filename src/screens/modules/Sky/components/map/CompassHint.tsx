@@ -9,20 +9,26 @@ import { layout, space } from "../../../../../theme";
 
 const ICONS = { low: "infinite", none: "move" } as const;
 
-type Props = { trouble: keyof typeof ICONS; onDismiss(): void };
+type Props = {
+	trouble: keyof typeof ICONS;
+	/** The title alone, to leave room for a card. */ brief: boolean;
+	onDismiss(): void;
+};
 
-export default function CompassHint({ trouble, onDismiss }: Props): ReactNode {
+export default function CompassHint({ trouble, brief, onDismiss }: Props): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<Card role="alert" style={styles.hint}>
-			<IconTile name={ICONS[trouble]} />
+		<Card role="alert" style={[styles.hint, brief && styles.brief]}>
+			<IconTile name={ICONS[trouble]} size={brief ? 30 : 44} />
 			<View style={styles.words}>
 				<AppText variant="smallStrong" maxFontSizeMultiplier={1.4}>
 					{t(`starMap.hints.${trouble}.title`)}
 				</AppText>
-				<AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
-					{t(`starMap.hints.${trouble}.message`)}
-				</AppText>
+				{!brief && (
+					<AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+						{t(`starMap.hints.${trouble}.message`)}
+					</AppText>
+				)}
 			</View>
 			<IconButton icon="close" tone="muted" size={20} label={t("starMap.dismiss")} onPress={onDismiss} />
 		</Card>
@@ -31,5 +37,6 @@ export default function CompassHint({ trouble, onDismiss }: Props): ReactNode {
 
 const styles = StyleSheet.create({
 	hint: { flexDirection: "row", alignItems: "center", padding: space.row, paddingRight: space.xs },
+	brief: { paddingVertical: 0 },
 	words: { ...layout.fill, marginLeft: space.row },
 });

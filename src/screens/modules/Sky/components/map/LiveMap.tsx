@@ -18,7 +18,7 @@ import GuideRow from "./GuideRow";
 import MapOverlay, { type OverlayPart } from "./MapOverlay";
 import ObjectCard from "./ObjectCard";
 import SearchSheet from "./SearchSheet";
-import SkyPicture from "./SkyPicture";
+import SkyView from "./SkyView";
 import TopBar from "./TopBar";
 import { useAwakeWhileMoving } from "./useAwakeWhileMoving";
 import { useChart } from "./useChart";
@@ -69,21 +69,24 @@ export default function LiveMap({ place, phonePlace, placeLabel, onChangePlace }
 	};
 
 	const hinting = compass !== dismissed && (compass === "low" || (compass === "none" && !chosen));
-	const cards = (
+	const top = (
 		<>
-			{hinting && <CompassHint trouble={compass} onDismiss={() => setDismissed(compass)} />}
-			{chosen && (
-				<ObjectCard sky={sky} object={chosen} onClose={() => setChosenId(undefined)}>
-					<GuideRow
-						rig={rig}
-						target={positionIn(sky, chosen)}
-						size={size}
-						covered={covered}
-						onCentre={() => centre(chosen)}
-					/>
-				</ObjectCard>
+			<TopBar placeLabel={placeLabel} onChangePlace={onChangePlace} onSearch={() => setSearching(true)} />
+			{hinting && (
+				<CompassHint trouble={compass} brief={chosen !== undefined} onDismiss={() => setDismissed(compass)} />
 			)}
 		</>
+	);
+	const card = chosen && (
+		<ObjectCard sky={sky} object={chosen} onClose={() => setChosenId(undefined)}>
+			<GuideRow
+				rig={rig}
+				target={positionIn(sky, chosen)}
+				size={size}
+				covered={covered}
+				onCentre={() => centre(chosen)}
+			/>
+		</ObjectCard>
 	);
 
 	return (
@@ -93,15 +96,15 @@ export default function LiveMap({ place, phonePlace, placeLabel, onChangePlace }
 		>
 			<GestureDetector gesture={gesture}>
 				<View collapsable={false} style={layout.fill}>
-					<SkyPicture rig={rig} chart={chart} size={size} covered={covered} />
+					<SkyView rig={rig} chart={chart} size={size} covered={covered} />
 				</View>
 			</GestureDetector>
 			<MapOverlay
 				// A part that only moves reports no new layout in a browser, so a new size lays all of them out afresh.
 				key={`${size.width} ${size.height}`}
 				size={size}
-				top={<TopBar placeLabel={placeLabel} onChangePlace={onChangePlace} onSearch={() => setSearching(true)} />}
-				cards={cards}
+				top={top}
+				cards={card}
 				bottom={<BottomBar rig={rig} canFollow={canFollow} />}
 				onCover={(part, box) => setBoxes((before) => ({ ...before, [part]: box }))}
 			/>

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
 	overlay: { position: "absolute", inset: 0, gap: space.sm, pointerEvents: "box-none" },
 	centred: { alignItems: "center" },
 	part: { width: "100%", pointerEvents: "box-none" },
-	top: { marginBottom: "auto" },
+	top: { gap: space.sm, marginBottom: "auto" },
 	cards: { flexShrink: 1 },
 	bottom: { flexShrink: 0 },
 	stack: { gap: space.sm },

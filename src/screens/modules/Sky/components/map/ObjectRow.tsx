@@ -17,7 +17,7 @@ const ICONS: Record<SkyObject["kind"], IconName> = {
 	planet: "planet",
 	star: "star",
 	constellation: "analytics",
-	asterism: "share-social",
+	asterism: "analytics-outline",
 	cluster: "sparkles",
 	galaxy: "sparkles",
 };

@@ -4,32 +4,34 @@ import Svg, { Circle, Path } from "react-native-svg";
 import type { Frame } from "../../../../../domain/starMap/drawing/frame";
 import { PATH_UNITS } from "../../../../../domain/starMap/drawing/paths";
 import { STAR_CLASSES } from "../../../../../domain/starMap/drawing/sizes";
-import type { Size } from "../../../../../domain/starMap/lens";
+import { OVERSCAN, type Size } from "../../../../../domain/starMap/lens";
 import BodyShape from "./BodyShape";
 import type { Inks } from "./inks";
 
 type Props = { frame: Frame; size: Size; inks: Inks };
 
-export default function SkyDrawing({ frame, size: { width, height }, inks }: Props): ReactNode {
+export default function SkyDrawing({ frame, size, inks }: Props): ReactNode {
+	const width = size.width + 2 * OVERSCAN;
+	const height = size.height + 2 * OVERSCAN;
 	const { ring, arrow, growth } = frame;
 	return (
 		<Svg
 			width={width}
 			height={height}
-			viewBox={`0 0 ${width * PATH_UNITS} ${height * PATH_UNITS}`}
+			viewBox={[-OVERSCAN, -OVERSCAN, width, height].map((points) => points * PATH_UNITS).join(" ")}
 			fill="none"
-			style={StyleSheet.absoluteFill}
+			style={styles.drawing}
 		>
 			<Path d={frame.lines} stroke={inks.line} strokeWidth={PATH_UNITS} />
 			{frame.chosenLines !== "" && <Path d={frame.chosenLines} stroke={inks.chosen} strokeWidth={2 * PATH_UNITS} />}
-			{STAR_CLASSES.map(({ radius, opacity }, index) => (
+			{STAR_CLASSES.map(({ radius, opacity, cap }, index) => (
 				<Path
 					key={radius}
 					d={frame.stars[index]}
 					stroke={inks.star}
 					strokeOpacity={opacity}
 					strokeWidth={2 * radius * growth * PATH_UNITS}
-					strokeLinecap="round"
+					strokeLinecap={cap}
 				/>
 			))}
 			{frame.bodies.map((body) => (
@@ -54,3 +56,5 @@ export default function SkyDrawing({ frame, size: { width, height }, inks }: Pro
 		</Svg>
 	);
 }
+
+const styles = StyleSheet.create({ drawing: { position: "absolute", left: -OVERSCAN, top: -OVERSCAN } });

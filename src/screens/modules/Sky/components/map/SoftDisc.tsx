@@ -1,7 +1,7 @@
 import { useId, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
-import type { Disc } from "../../../../../domain/starMap/drawing/ground";
+import type { Oval } from "../../../../../domain/starMap/drawing/glows";
 
 /** The `radius` at which each is painted, and its opacity at even steps from the middle to the edge. */
 const FADES = {
@@ -9,7 +9,7 @@ const FADES = {
 	dome: { radius: 128, steps: [1, 1, 1, 1, 1, 0.99, 0.97, 0.93, 0.86, 0.75, 0.58, 0.32, 0] },
 };
 
-type Props = { disc: Disc; color: string; fade: keyof typeof FADES; opacity?: number };
+type Props = { disc: Oval; color: string; fade: keyof typeof FADES; opacity?: number };
 
 /** A gradient that is painted once and then only moved and scaled, which a phone leaves to its graphics chip. */
 export default function SoftDisc({ disc, color, fade, opacity = 1 }: Props): ReactNode {
@@ -30,7 +30,13 @@ export default function SoftDisc({ disc, color, fade, opacity = 1 }: Props): Rea
 		),
 		[id, radius, steps, color, opacity],
 	);
-	const transform = [{ translateX: disc.x - radius }, { translateY: disc.y - radius }, { scale: disc.radius / radius }];
+	const transform = [
+		{ translateX: disc.x - radius },
+		{ translateY: disc.y - radius },
+		{ rotate: `${(disc.angle ?? 0).toFixed(3)}rad` },
+		{ scaleX: (disc.length ?? disc.radius) / radius },
+		{ scaleY: disc.radius / radius },
+	];
 	return <View style={[styles.disc, { transform }]}>{picture}</View>;
 }
 

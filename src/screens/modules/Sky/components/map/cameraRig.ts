@@ -1,9 +1,12 @@
 import { advance, type Camera } from "../../../../../domain/starMap/camera";
+import type { View } from "../../../../../domain/starMap/lens";
 
 /** The camera lives outside React's state, so that a frame redraws only the parts that subscribe to it. */
 export type CameraRig = {
-	/** The camera as it was last drawn. */
+	/** The camera in the latest frame. */
 	current(): Camera;
+	/** The view one frame before that. A movement always ends with a frame in which the two are the same. */
+	viewBefore(): View;
 	/** Takes effect on the next frame, however many changes come before it. */
 	change(update: (camera: Camera) => Camera): void;
 	subscribe(listener: () => void): () => void;
@@ -15,6 +18,7 @@ export function createCameraRig(first: Camera): CameraRig {
 	const listeners = new Set<() => void>();
 	let shown = first;
 	let next = first;
+	let before = first.view;
 	let scheduled = false;
 	let lastTime: number | undefined;
 
@@ -23,9 +27,9 @@ export function createCameraRig(first: Camera): CameraRig {
 		scheduled = true;
 	};
 	const step = (time: number): void => {
-		const before = next;
+		before = shown.view;
 		shown = next = advance(next, lastTime === undefined ? FRAME_MS : Math.max(0, time - lastTime));
-		const moving = shown !== before && listeners.size > 0;
+		const moving = shown.view !== before && listeners.size > 0;
 		scheduled = false;
 		lastTime = moving ? time : undefined;
 		if (moving) schedule();
@@ -34,6 +38,7 @@ export function createCameraRig(first: Camera): CameraRig {
 
 	return {
 		current: () => shown,
+		viewBefore: () => before,
 		change(update) {
 			next = update(next);
 			if (next !== shown) schedule();
