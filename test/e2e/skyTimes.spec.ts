@@ -148,3 +148,14 @@ for (const [lacking, query, trip] of [
 		await expect(app.button(/Sunset/)).toHaveCount(0);
 	});
 }
+
+test("the Star Map opens at the place that Sky Times shows", async ({ app }) => {
+	await app.open("premium=1&seed=demo&location=denied");
+	await app.tab("Trips");
+	await app.tap(/Perseids/);
+	await app.tap(/Sunset/);
+	await app.tap("Open Star Map");
+	await expect(app.button("Next day")).toBeHidden();
+	await expect(app.text(/Mont-Mégantic/)).toBeVisible();
+	await expect(app.field(FIELD)).toBeHidden();
+});
