@@ -46,6 +46,7 @@ export const firstAidScenes: Scene[] = [
 	{ name: "first-aid-topic", reach: topic("cpr") },
 	{ name: "first-aid-topic-cases", reach: topic("choking") },
 	{ name: "first-aid-topic-steps", reach: inTurn(topic("choking"), figure) },
+	{ name: "first-aid-topic-recovery", reach: inTurn(topic("assess"), figure) },
 	{ name: "first-aid-topic-help", reach: inTurn(topic("burns"), warnings) },
 	{ name: "first-aid-call", query: "seed=camp", reach: call },
 	{ name: "first-aid-call-position", query: "seed=camp&location=49.3017,-123.1417", reach: locate },

@@ -26,6 +26,7 @@ export const firstAid = defineStrings({
 		callNow: "Call for rescue now",
 		endTrip: "End the trip and get medical care",
 		related: "See also",
+		fromAbove: "Seen from above",
 		figures: {
 			babyBackBlows:
 				"A baby lies face down along a forearm, head low. The other hand strikes between the shoulder blades.",
@@ -51,7 +52,7 @@ export const firstAid = defineStrings({
 			noCountryMatch: "No country matches. From a mobile phone, try 112.",
 			notes: {
 				unknown: "112 works from mobile phones in many countries, but not all. Choose your country to be sure.",
-				CA: "Some remote areas have no 911. Use the number that the park gives.",
+				CA: "Some remote areas have no 911. If it fails, try the park’s own number.",
 				FR: "Also 15 for medical help, 18 for the fire brigade and 114 by text.",
 				GB: "112 works too. In the hills, ask for Police, then Mountain Rescue.",
 			},
@@ -99,8 +100,9 @@ export const firstAid = defineStrings({
 		avoid: "À ne pas faire",
 		seekHelp: "Quand demander de l’aide",
 		callNow: "Appelez les secours immédiatement",
-		endTrip: "Écourtez le séjour et consultez",
+		endTrip: "Interrompez le séjour et consultez",
 		related: "Voir aussi",
+		fromAbove: "Vue de dessus",
 		figures: {
 			babyBackBlows:
 				"Le bébé est à plat ventre sur un avant-bras, tête basse. L’autre main frappe entre les omoplates.",
@@ -126,7 +128,7 @@ export const firstAid = defineStrings({
 			noCountryMatch: "Aucun pays trouvé. Depuis un téléphone mobile, essayez le 112.",
 			notes: {
 				unknown: "Sur un mobile, le 112 fonctionne dans de nombreux pays, mais pas partout. Choisissez votre pays.",
-				CA: "Le 911 ne couvre pas certaines régions isolées. Composez alors le numéro indiqué par le parc.",
+				CA: "Le 911 ne couvre pas certaines régions isolées. En cas d’échec, essayez le numéro du parc.",
 				FR: "Il y a aussi le 15 (SAMU), le 18 (pompiers) et le 114 par SMS.",
 				GB: "Le 112 fonctionne aussi. En montagne, demandez « Police », puis « Mountain Rescue ».",
 			},
@@ -178,6 +180,7 @@ export const firstAid = defineStrings({
 		callNow: "Llama ya a emergencias",
 		endTrip: "Interrumpe el viaje y busca atención médica",
 		related: "Ver también",
+		fromAbove: "Vista desde arriba",
 		figures: {
 			babyBackBlows:
 				"El bebé está boca abajo sobre un antebrazo, con la cabeza baja. La otra mano golpea entre los omóplatos.",
@@ -204,7 +207,7 @@ export const firstAid = defineStrings({
 			noCountryMatch: "Ningún país coincide. Desde un teléfono móvil, prueba con el 112.",
 			notes: {
 				unknown: "Desde un teléfono móvil, el 112 funciona en muchos países, pero no en todos. Elige tu país.",
-				CA: "En algunas zonas remotas no hay 911. Usa el número que indique el parque.",
+				CA: "En algunas zonas remotas no hay 911. Si falla, prueba con el número del parque.",
 				FR: "También el 15 (urgencias médicas), el 18 (bomberos) y el 114 por SMS.",
 				GB: "El 112 también funciona. En la montaña, pide «Police» y luego «Mountain Rescue».",
 			},

@@ -22,5 +22,5 @@ export default function FirstStepsRow(): ReactNode {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-	button: { flexGrow: 1, paddingHorizontal: space.row, paddingVertical: space.xs },
+	button: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

@@ -26,6 +26,9 @@ export default function FixPanel({ fix: { latitude, longitude, time }, fresh }: 
 	};
 	return (
 		<>
+			<AppText aria-live="polite" variant={fresh ? "small" : "smallStrong"} tone={fresh ? "muted" : "danger"}>
+				{t(fresh ? "firstAid.call.fresh" : "firstAid.call.stale", { age: ageText(t, time, now) })}
+			</AppText>
 			<ReadOutRow
 				variant="hero"
 				label={t("firstAid.call.latitude")}
@@ -36,9 +39,6 @@ export default function FixPanel({ fix: { latitude, longitude, time }, fresh }: 
 				label={t("firstAid.call.longitude")}
 				value={angle(longitude, longitude < 0 ? "west" : "east")}
 			/>
-			<AppText aria-live="polite" variant={fresh ? "small" : "smallStrong"} tone={fresh ? "muted" : "danger"}>
-				{t(fresh ? "firstAid.call.fresh" : "firstAid.call.stale", { age: ageText(t, time, now) })}
-			</AppText>
 		</>
 	);
 }

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import AppText from "../../../../components/AppText";
 import type { FigureName } from "../../../../domain/firstAid/topic";
-import { radius, usePalette } from "../../../../theme";
+import { radius, space, usePalette } from "../../../../theme";
 import { FIGURE_MARKS, FIGURE_SIZE, type Ink } from "../drawings/figures";
 
 type Props = { name: FigureName };
@@ -35,6 +36,15 @@ export default function StepFigure({ name }: Props): ReactNode {
 					/>
 				))}
 			</Svg>
+			{name === "recoveryPosition" && (
+				<AppText
+					variant="captionStrong"
+					maxFontSizeMultiplier={1.2}
+					style={[styles.viewpoint, { backgroundColor: page }]}
+				>
+					{t("firstAid.fromAbove")}
+				</AppText>
+			)}
 		</View>
 	);
 }
@@ -48,4 +58,5 @@ const styles = StyleSheet.create({
 		borderRadius: radius.field,
 		overflow: "hidden",
 	},
+	viewpoint: { position: "absolute", bottom: space.xs, alignSelf: "center", paddingHorizontal: space.sm },
 });

@@ -51,9 +51,9 @@ export default function TopicPage({ topic }: Props): ReactNode {
 			)}
 
 			<SectionHeading title={t("firstAid.signs")} />
-			<Card style={layout.listRow}>
+			<View style={styles.signs}>
 				<PointList points={topic.signs} />
-			</Card>
+			</View>
 
 			<SectionHeading title={t("firstAid.steps")} />
 			{procedures.map((procedure, index) => (
@@ -82,7 +82,8 @@ export default function TopicPage({ topic }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	opening: { gap: 10, paddingTop: space.md },
+	opening: { gap: space.sm, paddingTop: space.row },
 	title: { ...layout.row, gap: space.row },
+	signs: { paddingHorizontal: space.xs, paddingBottom: space.xs },
 	procedure: { marginBottom: space.row },
 });

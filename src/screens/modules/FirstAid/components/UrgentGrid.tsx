@@ -39,16 +39,15 @@ export default function UrgentGrid({ topics }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	grid: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginBottom: space.sm },
+	grid: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
 	tile: {
 		...layout.row,
 		flexGrow: 1,
 		gap: 10,
-		minHeight: 48,
 		borderRadius: radius.field,
 		paddingHorizontal: space.row,
 		paddingVertical: 3,
 	},
-	narrow: { gap: 6, minHeight: 44, paddingLeft: space.sm, paddingRight: space.xs },
+	narrow: { gap: 6, paddingLeft: space.sm, paddingRight: space.xs },
 	label: { ...layout.fill, lineHeight: 18 },
 });

@@ -99,7 +99,6 @@ export const FIGURE_MARKS: Record<FigureName, Mark[]> = {
 		pen("casualty", 12, "M102 46L112 90L56 80"),
 		disc("paper", 58, 62, 18),
 		disc("casualty", 58, 62, 16),
-		pen("paper", 1.5, "M52 65q-2 3 1 6"),
 	].flat(),
 	tourniquet: [
 		fill("action", "M30 100C6 84 10 66 22 66q6 0 8 6q2-6 8-6c12 0 16 18-8 34"),

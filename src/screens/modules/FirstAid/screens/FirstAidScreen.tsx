@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet, View } from "react-native";
 import AppText from "../../../../components/AppText";
@@ -21,8 +21,7 @@ export default function FirstAidScreen(): ReactNode {
 	const { t } = useTranslation();
 	const { language } = useLocale();
 	const [query, setQuery] = useState("");
-	const asked = useDeferredValue(query);
-	const { tiles, sections } = useMemo(() => topicSections(loadTopics(), asked, language), [asked, language]);
+	const { tiles, sections } = useMemo(() => topicSections(loadTopics(), query, language), [query, language]);
 	const browsing = tiles.length > 0;
 
 	const opening = (
