@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 import Button from "../../../../components/Button";
 import EmptyState from "../../../../components/EmptyState";
 import Header from "../../../../components/frame/Header";
@@ -8,7 +8,7 @@ import Screen from "../../../../components/frame/Screen";
 import ScrollPage from "../../../../components/frame/ScrollPage";
 import { findTopic } from "../../../../content/firstAid";
 import { isUrgent } from "../../../../domain/firstAid/topic";
-import { space } from "../../../../theme";
+import { space, themedStyles } from "../../../../theme";
 import type { ScreenProps } from "../../../../types/navigation";
 import CallButton from "../components/CallButton";
 import KeepAwake from "../components/KeepAwake";
@@ -16,9 +16,17 @@ import TopicPage from "../components/TopicPage";
 
 export default function FirstAidTopicScreen({ navigation, route }: ScreenProps<"FirstAidTopic">): ReactNode {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const topic = findTopic(route.params.topicId);
 	return (
-		<Screen header={<Header title={t("screens.FirstAid")} />} footer={<CallButton style={styles.call} />}>
+		<Screen
+			header={<Header title={t("screens.FirstAid")} />}
+			footer={
+				<View style={styles.footer}>
+					<CallButton />
+				</View>
+			}
+		>
 			{topic && isUrgent(topic) && <KeepAwake />}
 			{topic ? (
 				<TopicPage key={topic.id} topic={topic} />
@@ -33,4 +41,6 @@ export default function FirstAidTopicScreen({ navigation, route }: ScreenProps<"
 	);
 }
 
-const styles = StyleSheet.create({ call: { marginHorizontal: space.md, marginVertical: space.sm } });
+const useStyles = themedStyles((palette) => ({
+	footer: { borderTopColor: palette.border, borderTopWidth: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
+}));
