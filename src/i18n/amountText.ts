@@ -7,7 +7,7 @@ import type { Format } from "./format";
 
 /** With no quantity, the unit's own name: "cup", but "pcs". */
 export function unitText(t: TFunction, unit: Unit, quantity = unit === "pcs" ? 2 : 1): string {
-	if (unit !== "cup" && unit !== "pcs") return t(`meals.units.${unit}`);
+	if (unit !== "pcs" && unit !== "cup" && unit !== "tbsp" && unit !== "tsp") return t(`meals.units.${unit}`);
 	// Half a cup is singular in all three languages.
 	return t(`meals.counted.${unit}`, { count: Math.min(Math.max(quantity, 1), 2) });
 }

@@ -22,7 +22,7 @@ const UNREAD: Progress = { done: 0, total: 0, text: "\u00a0" };
 /** How far the packing, the meal plan and the shopping have come. Each opens its tab. */
 export default function TripProgressRow({ trip, onOpen }: Props): ReactNode {
 	const { t } = useTranslation();
-	const flexBasis = NARROWEST_GAUGE * useWindowDimensions().fontScale;
+	const { width, fontScale } = useWindowDimensions();
 	const items = useGroup("items", trip.checklistId);
 	const meals = useGroup("meals", trip.id);
 	const lines = useGroceryLines(trip.id);
@@ -47,12 +47,12 @@ export default function TripProgressRow({ trip, onOpen }: Props): ReactNode {
 					key={tab}
 					aria-label={`${t(`meals.progress.${name}`)}, ${text}`}
 					onPress={() => onOpen(tab)}
-					style={[styles.gauge, { flexBasis }]}
+					style={[styles.gauge, { flexBasis: NARROWEST_GAUGE * fontScale }]}
 				>
 					<AppText variant="caption" tone="muted">
 						{t(`meals.progress.${name}`)}
 					</AppText>
-					<AppText variant="smallStrong" style={styles.figure}>
+					<AppText variant={width < 360 ? "captionStrong" : "smallStrong"} style={styles.figure}>
 						{text}
 					</AppText>
 					<ProgressBar done={done} total={total} height={5} />

@@ -21,6 +21,7 @@ type Props = { control: MealForm["control"]; index: number; isLast: boolean; act
 
 /** Below this width, counted in the text's own size, the name takes a line to itself. */
 const ONE_LINE = 300;
+const DIGIT_WIDTH = 10.5;
 
 export default memo(function IngredientRow({ control, index, isLast, actions }: Props): ReactNode {
 	const { t } = useTranslation();
@@ -36,6 +37,7 @@ export default memo(function IngredientRow({ control, index, isLast, actions }: 
 	const stacked = width / fontScale < ONE_LINE;
 	const [fieldWidth, placeholderSize] = width < 360 ? ([56, "small"] as const) : ([66, "body"] as const);
 	const narrow = stacked ? layout.fill : { width: fieldWidth * Math.max(fontScale, 1) };
+	const digitsWidth = Math.min(quantity.field.value.length, 8) * DIGIT_WIDTH * fontScale + space.row;
 	const spare = isLast && isBlank({ name: name.field.value, quantity: quantity.field.value, unit });
 
 	const leaveName = (): void => {
@@ -84,7 +86,7 @@ export default memo(function IngredientRow({ control, index, isLast, actions }: 
 					onFocus={actions.stopSuggesting}
 					onBlur={() => actions.settle(index)}
 					onSubmitEditing={() => actions.focus(index + 1)}
-					style={[styles.quantity, narrow]}
+					style={[styles.quantity, narrow, { minWidth: digitsWidth }]}
 				/>
 				<Tap
 					aria-label={t("meals.unitOf", { number, unit: unitName })}
