@@ -17,7 +17,7 @@ export default function SectionHeading({ title, note, minor }: Props): ReactNode
 				{title}
 			</AppText>
 			{note !== undefined && (
-				<AppText variant="caption" tone="muted">
+				<AppText variant="caption" tone="muted" style={styles.note}>
 					{note}
 				</AppText>
 			)}
@@ -26,5 +26,6 @@ export default function SectionHeading({ title, note, minor }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
+	note: { flexShrink: 0, maxWidth: "60%" },
 	heading: { ...layout.spread, paddingHorizontal: space.xs, paddingTop: space.row, paddingBottom: space.sm },
 });

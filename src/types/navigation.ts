@@ -9,8 +9,8 @@ export type TripRoutes = { Overview: undefined; Packing: undefined; Meals: undef
 export type RootRoutes = {
 	Main: NavigatorScreenParams<MainRoutes> | undefined;
 	Trip: { tripId: string; tab?: keyof TripRoutes };
-	/** With `repeats`, a new trip to the same place as that one. */
-	TripEditor: { tripId?: string; repeats?: string } | undefined;
+	/** A new trip can repeat another, or start with a template chosen. */
+	TripEditor: { tripId?: string; repeats?: string; checklistId?: string } | undefined;
 	ChecklistDetail: { checklistId: string };
 	FirstAidTopic: { topicId: string };
 	CallForHelp: undefined;

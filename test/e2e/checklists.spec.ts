@@ -91,7 +91,7 @@ test("items are typed one after another into a trip that has no list, then edite
 test("an item added to a far category of a starter list is brought into sight", async ({ app }) => {
 	await app.open();
 	await draftTrip(app, "Bon Echo", "2027-06-29");
-	await app.tap("Checklist");
+	await app.tap(/^Checklist, /);
 	await app.tap(/^Canoe trip/);
 	await app.tap("Save");
 	await app.tab("Packing");

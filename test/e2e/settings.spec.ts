@@ -32,7 +32,7 @@ test.describe("on a British phone set to Spanish", () => {
 		await expect(app.text("9 – 15 Jul · 6 nights")).toBeVisible();
 
 		await app.tap("Create trip");
-		await app.tap("Arrival date");
+		await app.tap(/^Arrival date/);
 		const left = async (day) => (await app.button(day).boundingBox()).x;
 		expect(await left(/^Monday,? 7 June/)).toBeLessThan(await left(/^Sunday,? 6 June/));
 	});

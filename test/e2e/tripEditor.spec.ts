@@ -23,7 +23,7 @@ test("a trip with a name and both dates takes six taps from Home", async ({ app,
 	await app.tap("Create trip");
 	await expect(app.field("Trip name")).toBeFocused();
 	await page.keyboard.type("Short one");
-	for (const name of ["Arrival date", "Monday, June 28, 2027", "Departure date", "Wednesday, June 30, 2027"])
+	for (const name of [/^Arrival date/, "Monday, June 28, 2027", /^Departure date/, "Wednesday, June 30, 2027"])
 		await app.tap(name);
 	await expect(app.text("3 days, 2 nights")).toBeVisible();
 	await app.tap("Save");
@@ -126,7 +126,7 @@ test("Go again keeps the place and blanks the dates and the booking", async ({ a
 	await app.tap(/^Go again/);
 	await expect(app.field("Campground name")).toHaveValue("Lake of Two Rivers");
 	await expect(app.field("Booking confirmation")).toHaveValue("");
-	await expect(app.button("Arrival date")).toContainText("Choose");
+	await expect(app.button(/^Arrival date/)).toContainText("Choose");
 	await pickDay(app, "Arrival date", "2027-09-03");
 	await app.tap("Save");
 	await expect(app.text("Sep 3 · 1 day")).toBeVisible();

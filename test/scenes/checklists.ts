@@ -25,7 +25,7 @@ const filter =
 		app.role("checkbox", t("checklists.stillToPack", { left })).click();
 const chooseInEditor: Step = async (app, t) => {
 	await app.tap(t("trips.create"));
-	await app.tap(t("trips.checklist"));
+	await app.tap(new RegExp(`^${t("trips.checklist")}, `));
 };
 
 const NOTE = `Long weekend\n\nShelter\n- Tent\n- [x] 8 x Tent peg\n- Hammock\n\nFishing\n- Rod x2\n- 200 x Worm\n- Licence`;

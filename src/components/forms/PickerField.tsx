@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { layout } from "../../theme";
+import { StyleSheet } from "react-native";
+import { layout, space } from "../../theme";
 import AppText from "../AppText";
 import Icon, { type IconName } from "../Icon";
 import Tap from "../Tap";
@@ -13,12 +14,8 @@ export default function PickerField({ label, value, placeholder, icon, error, on
 	const box = useBoxStyles();
 	return (
 		<Field label={label} error={error}>
-			<Tap
-				aria-label={value ? `${label}, ${value}` : label}
-				onPress={onPress}
-				style={[box.box, !!error && box.invalid]}
-			>
-				<AppText tone={value ? "text" : "muted"} style={layout.fill}>
+			<Tap aria-label={`${label}, ${value || placeholder}`} onPress={onPress} style={[box.box, !!error && box.invalid]}>
+				<AppText tone={value ? "text" : "muted"} style={styles.value}>
 					{value || placeholder}
 				</AppText>
 				<Icon name={icon} size={20} tone="muted" />
@@ -26,3 +23,5 @@ export default function PickerField({ label, value, placeholder, icon, error, on
 		</Field>
 	);
 }
+
+const styles = StyleSheet.create({ value: { ...layout.fill, paddingVertical: space.sm } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout, space, TOUCH_SIZE } from "../../theme";
 import AppText from "../AppText";
@@ -9,10 +9,11 @@ type Props = { title: string; /** The round plus, or other controls. */ children
 /** The head of a main tab. */
 export default function LargeHeader({ title, children }: Props): ReactNode {
 	const paddingTop = useSafeAreaInsets().top + space.md;
+	const narrow = useWindowDimensions().width < 350;
 	return (
 		<View style={[styles.header, { paddingTop }]}>
 			<View style={styles.title}>
-				<AppText role="heading" variant="hero">
+				<AppText role="heading" variant={narrow ? "title" : "hero"}>
 					{title}
 				</AppText>
 			</View>

@@ -1,4 +1,4 @@
-import { termsOf } from "../firstAid/terms";
+import { termsOf } from "../terms";
 import { inLanguage, LANGUAGES, type Language } from "../language";
 import { fold } from "../search";
 import { kindOf, type Kind, type Species } from "./species";

@@ -1,5 +1,5 @@
 import { distance } from "fastest-levenshtein";
-import { NOT, termsOf } from "../firstAid/terms";
+import { NOT, termsOf } from "../terms";
 import { inLanguage, type Language } from "../language";
 import { sortBy } from "../lists";
 import { fold } from "../search";

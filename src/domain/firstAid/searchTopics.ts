@@ -1,7 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import { inLanguage, LANGUAGES, type Language } from "../language";
 import { fold } from "../search";
-import { NOT, termsOf } from "./terms";
+import { NOT, termsOf } from "../terms";
 import type { Topic } from "./topic";
 
 const WEIGHT = { title: 10, keyword: 8, partOfKeyword: 5, text: 1.5, wholePhrase: 6 };

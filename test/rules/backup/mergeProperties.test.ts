@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { groupBy } from "../../../src/domain/lists";
-import { tripDays } from "../../../src/domain/trips/status";
+import { brokenRules } from "../../helpers/soundness";
 import { everything } from "../../helpers/store";
 import { EDITS, live, twins } from "./edits";
 import { contents, exportFrom, preview, restoreInto } from "./phones";
@@ -9,8 +9,6 @@ beforeEach(() => jest.useFakeTimers({ now: new Date("2027-07-01T12:00Z") }));
 afterEach(() => jest.useRealTimers());
 
 const find = (records, id) => records.find((record) => record.id === id);
-const largestGroup = (records, keyOf) =>
-	Math.max(0, ...[...groupBy(records, keyOf).values()].map(({ length }) => length));
 const newest = (versions) => versions.reduce((best, each) => (each.updatedAt > best.updatedAt ? each : best));
 const newestVersions = (sides, collection) =>
 	[
@@ -19,23 +17,6 @@ const newestVersions = (sides, collection) =>
 			({ id }) => id,
 		).values(),
 	].map(newest);
-
-function expectSound({ trips, checklists, entries, items, meals, ingredients, grocery, photos, files }) {
-	for (const { id, checklistId } of trips)
-		if (checklistId) expect(find(checklists, checklistId)).toMatchObject({ tripId: id, isTemplate: false });
-	for (const { id, tripId, isTemplate } of checklists)
-		expect(isTemplate ? tripId : find(trips, tripId).checklistId).toBe(isTemplate ? undefined : id);
-	for (const { tripId } of [...entries, ...grocery]) if (tripId) expect(find(trips, tripId)).toBeDefined();
-	for (const { checklistId } of items) expect(find(checklists, checklistId)).toBeDefined();
-	for (const { tripId, dayIndex } of meals) expect(dayIndex).toBeLessThan(tripDays(find(trips, tripId)));
-	for (const { mealId, tripId } of ingredients) expect(find(meals, mealId)).toMatchObject({ tripId });
-	for (const { entryId, localUri } of photos) expect(find(entries, entryId) && files[localUri]).toBeDefined();
-	expect(largestGroup(entries, ({ tripId, id }) => tripId ?? id)).toBeLessThanOrEqual(1);
-	expect(largestGroup(meals, ({ tripId, dayIndex, slot }) => tripId + dayIndex + slot)).toBeLessThanOrEqual(1);
-	expect(largestGroup(grocery, ({ tripId, key }) => tripId + key)).toBeLessThanOrEqual(1);
-	expect(largestGroup(photos, ({ entryId }) => entryId)).toBeLessThanOrEqual(10);
-	expect(largestGroup(photos, ({ entryId, sortOrder }) => entryId + sortOrder)).toBeLessThanOrEqual(1);
-}
 
 function expectWholeMeals(merged, sides) {
 	for (const { id, updatedAt } of merged.meals) {
@@ -93,7 +74,8 @@ test("merging two diverged copies leaves sound data, loses nothing silently, and
 			const merged = await contents(here);
 
 			expect({ ...(await everything(here.store)), files: expect.anything() }).toEqual(merged);
-			expectSound(merged);
+			expect(brokenRules(merged)).toEqual([]);
+			expect(merged.photos.filter(({ localUri }) => !merged.files[localUri])).toEqual([]);
 			expectWholeMeals(merged, sides);
 			expectNothingSilentlyLost(merged, sides, remarks);
 			expect([orphans, (await preview(here, zip)).changesAnything]).toEqual([0, false]);

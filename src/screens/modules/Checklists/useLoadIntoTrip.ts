@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import type { Action } from "../../../components/ActionRow";
-import type { TripEditorParams } from "../../../components/checklists/tripEditorParams";
 import { useDialogs } from "../../../components/overlays/useDialogs";
 import { useRootNavigation } from "../../../components/useRootNavigation";
 import { openTrips } from "../../../domain/packing/shelves";
@@ -18,7 +17,6 @@ export function useLoadIntoTrip(): (listId: string) => Promise<void> {
 	const addItems = useAddItems();
 	const phases = useAppSelector(selectTripsByPhase);
 	return (listId) => {
-		const newTrip: TripEditorParams = { checklistId: listId };
 		const trips = openTrips(phases).map(({ id: tripId, name, arrivalDate, departureDate }): Action => ({
 			icon: "trail-sign-outline",
 			label: name,
@@ -28,7 +26,11 @@ export function useLoadIntoTrip(): (listId: string) => Promise<void> {
 			},
 		}));
 		return dialogs.menu(t("checklists.loadIntoTrip"), [
-			{ icon: "add", label: t("tripEditor.newTitle"), onPress: () => navigation.navigate("TripEditor", newTrip) },
+			{
+				icon: "add",
+				label: t("tripEditor.newTitle"),
+				onPress: () => navigation.navigate("TripEditor", { checklistId: listId }),
+			},
 			...trips,
 		]);
 	};

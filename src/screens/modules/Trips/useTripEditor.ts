@@ -3,7 +3,6 @@ import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { addedText } from "../../../components/checklists/addedText";
-import type { TripEditorParams } from "../../../components/checklists/tripEditorParams";
 import { useLeaveGuard } from "../../../components/forms/useLeaveGuard";
 import { useDialogs } from "../../../components/overlays/useDialogs";
 import { useServices } from "../../../components/providers/useServices";
@@ -41,13 +40,12 @@ function startingValues(trip: Trip | undefined, repeated: Trip | undefined, form
 	};
 }
 
-export function useTripEditor({ navigation, route }: ScreenProps<"TripEditor">): TripEditor {
+export function useTripEditor({ navigation, route: { params } }: ScreenProps<"TripEditor">): TripEditor {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const dialogs = useDialogs();
 	const dispatch = useAppDispatch();
 	const { newId } = useServices();
-	const params: TripEditorParams | undefined = route.params;
 	const [id] = useState(() => params?.tripId ?? newId());
 	const trip = useRecord("trips", params?.tripId);
 	const repeated = useRecord("trips", params?.repeats);

@@ -6,7 +6,7 @@ import RowsCard from "../../../../components/RowsCard";
 import Tap from "../../../../components/Tap";
 import type { Procedure } from "../../../../domain/firstAid/topic";
 import { layout, space } from "../../../../theme";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 
 type Props = { procedures: readonly Procedure[]; onChoose(index: number): void };
 

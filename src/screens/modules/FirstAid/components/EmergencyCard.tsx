@@ -10,7 +10,7 @@ import { loadRegions } from "../../../../content/firstAid/regions";
 import { emergencyNumbers } from "../../../../domain/firstAid/emergencyNumbers";
 import { layout, radius, space, themedStyles } from "../../../../theme";
 import { useDial } from "../useDial";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 
 type Props = { region?: string; onChangeRegion(): void };
 

@@ -4,7 +4,7 @@ import AppText from "../../../../components/AppText";
 import Icon from "../../../../components/Icon";
 import type { Localized } from "../../../../domain/language";
 import { layout, space, typeScale } from "../../../../theme";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 
 type Props = { points: readonly Localized[]; /** Marks each with a cross. */ forbidden?: boolean };
 

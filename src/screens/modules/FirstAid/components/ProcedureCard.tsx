@@ -6,7 +6,7 @@ import NumberedRow from "../../../../components/NumberedRow";
 import { findTopics } from "../../../../content/firstAid";
 import type { Procedure } from "../../../../domain/firstAid/topic";
 import { space } from "../../../../theme";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { useOpenTopic } from "../useOpenTopic";
 import BandedSection from "./BandedSection";
 import StepFigure from "./StepFigure";

@@ -5,7 +5,7 @@ import Tap from "../../../../components/Tap";
 import { emergencyNumbers } from "../../../../domain/firstAid/emergencyNumbers";
 import type { Region } from "../../../../domain/firstAid/regions";
 import { layout, space, themedStyles } from "../../../../theme";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 
 type Props = { region: Region; chosen: boolean; onChoose(code: string): void };
 

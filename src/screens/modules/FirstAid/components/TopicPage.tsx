@@ -8,7 +8,7 @@ import SectionHeading from "../../../../components/SectionHeading";
 import { findTopics } from "../../../../content/firstAid";
 import type { Topic } from "../../../../domain/firstAid/topic";
 import { layout, space } from "../../../../theme";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import CareBanner from "./CareBanner";
 import CasesCard from "./CasesCard";
 import PointList from "./PointList";

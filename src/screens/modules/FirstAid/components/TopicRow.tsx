@@ -4,7 +4,7 @@ import AppText from "../../../../components/AppText";
 import Card from "../../../../components/Card";
 import type { Topic } from "../../../../domain/firstAid/topic";
 import { layout, space } from "../../../../theme";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { useOpenTopic } from "../useOpenTopic";
 import TopicBadge from "./TopicBadge";
 

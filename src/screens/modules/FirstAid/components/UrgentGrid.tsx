@@ -6,7 +6,7 @@ import Card from "../../../../components/Card";
 import SectionHeading from "../../../../components/SectionHeading";
 import type { Topic } from "../../../../domain/firstAid/topic";
 import { COLUMN_WIDTH, layout, radius, space } from "../../../../theme";
-import { useGuideText } from "../useGuideText";
+import { useGuideText } from "../../../../i18n/useGuideText";
 import { useOpenTopic } from "../useOpenTopic";
 import TopicIcon from "./TopicIcon";
 

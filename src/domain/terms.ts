@@ -1,4 +1,4 @@
-import { fold } from "../search";
+import { fold } from "./search";
 
 /** Stands for every negation, since "not breathing" and "trouble breathing" are different emergencies. */
 export const NOT = "!";
