@@ -116,8 +116,10 @@ test("the viewer swipes, makes a cover and removes", async ({ app, page }) => {
 	await app.tap("Remove");
 	await app.tap("Remove");
 	await expect(app.role("img", "Photo 2 of 2")).toBeInViewport({ ratio: 0.9 });
+	await app.tap("Make cover");
+	await expect(app.role("heading", "1 of 2")).toBeVisible();
 	await app.tap("Close");
-	await expect(app.button("View photos").locator("img")).toHaveJSProperty("naturalWidth", 300);
+	await expect(app.button("View photos").locator("img")).toHaveJSProperty("naturalWidth", 100);
 	await expect.poll(async () => (await storedPictures(app)).map(([width]) => width)).toEqual([100, 300]);
 });
 

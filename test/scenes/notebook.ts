@@ -21,7 +21,6 @@ const longest = entry(/^Expédition.*\d{4}, 5/);
 const grid: Step = (app, t) => app.tap(t("notebook.asGrid"));
 const create: Step = (app, t) => app.tap(t("notebook.newTitle"));
 const edit: Step = (app, t) => app.tap(t("notebook.edit"));
-const view: Step = (app, t) => app.tap(t("notebook.photos.view"));
 const addPhoto: Step = (app, t) => app.tap(t("notebook.photos.add"));
 const foot: Step = (app, t) => app.button(t("notebook.delete")).scrollIntoViewIfNeeded();
 const addBroken: Step = (app, t) =>
@@ -50,9 +49,7 @@ export const notebookScenes: Scene[] = [
 	scene("copying", "seed=demo", twoRivers, stallDecoding, addBroken),
 	scene("unreadable", "seed=demo", twoRivers, addBroken),
 	scene("denied", "seed=demo&camera=denied", twoRivers, addPhoto, (app, t) => app.tap(t("notebook.photos.camera"))),
-	scene("viewer", "seed=longest", longest, view, (app, t) =>
-		app.role("radio", t("notebook.photos.label", { number: 3, total: 10 })).click(),
-	),
+	scene("viewer", "seed=longest", longest, (app, t) => app.tap(t("notebook.photos.label", { number: 3, total: 10 }))),
 	scene("editor-new", "", create),
 	scene("editor-errors", "", create, async (app, t) => {
 		await app.type(t("location.label"), "91, 10");

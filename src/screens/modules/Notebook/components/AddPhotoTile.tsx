@@ -54,6 +54,6 @@ const useStyles = themedStyles((palette) => ({
 		borderStyle: "dashed",
 		borderWidth: 1,
 	},
-	add: { alignItems: "center", gap: 1, padding: 2 },
+	add: { alignItems: "center", gap: 1, paddingHorizontal: space.xs, paddingVertical: 2 },
 	copying: { gap: space.sm, padding: space.sm },
 }));

@@ -18,7 +18,7 @@ export default function EditorForm(start: EditorStart): ReactNode {
 	const { form, album, save, remove } = useEntryEditor(start);
 	const { control } = form;
 	const [viewing, setViewing] = useState<number>();
-	const isNew = !start.entry;
+	const [isNew] = useState(!start.entry);
 	return (
 		<FormScreen
 			title={t(isNew ? "notebook.newTitle" : "notebook.edit")}

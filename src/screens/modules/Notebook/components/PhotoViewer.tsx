@@ -38,6 +38,10 @@ export default function PhotoViewer({ album, start, onClose }: Props): ReactNode
 		turnTo(next);
 		setJumps(jumps + 1);
 	};
+	const makeCover = (): void => {
+		turnTo(page);
+		album.makeCover(photo);
+	};
 	const remove = async (): Promise<void> => {
 		const agreed = await dialogs.confirm({
 			title: t("notebook.photos.removeTitle"),
@@ -58,7 +62,7 @@ export default function PhotoViewer({ album, start, onClose }: Props): ReactNode
 				icon={page === 0 ? "checkmark" : "image-outline"}
 				label={t(page === 0 ? "notebook.photos.cover" : "notebook.photos.makeCover")}
 				disabled={page === 0}
-				onPress={() => album.makeCover(photo)}
+				onPress={makeCover}
 				style={styles.wide}
 			/>
 			<Button compact kind="danger" icon="trash-outline" label={t("notebook.photos.remove")} onPress={remove} />
