@@ -16,8 +16,8 @@ const entry =
 	(name: RegExp): Step =>
 	(app) =>
 		app.tap(name);
-const twoRivers = entry(/^Lake of Two Rivers, /);
-const longest = entry(/^Expédition.*\d{4}, 5/);
+const twoRivers = entry(/^Lake of Two Rivers /);
+const longest = entry(/^Expédition.*\d{4} 5/);
 const grid: Step = (app, t) => app.tap(t("notebook.asGrid"));
 const create: Step = (app, t) => app.tap(t("notebook.newTitle"));
 const edit: Step = (app, t) => app.tap(t("notebook.edit"));
@@ -41,7 +41,7 @@ export const notebookScenes: Scene[] = [
 	}),
 	scene("entry", "seed=demo", twoRivers),
 	scene("entry-foot", "seed=demo", twoRivers, foot),
-	scene("entry-bare", "seed=demo", entry(/^Bon Echo, /)),
+	scene("entry-bare", "seed=demo", entry(/^Bon Echo /)),
 	scene("entry-longest", "seed=longest", longest),
 	scene("entry-longest-foot", "seed=longest", longest, foot),
 	scene("delete", "seed=demo", twoRivers, (app, t) => app.tap(t("notebook.delete"))),
@@ -55,6 +55,6 @@ export const notebookScenes: Scene[] = [
 		await app.type(t("location.label"), "91, 10");
 		await app.tap(t("common.save"));
 	}),
-	scene("editor", "seed=demo", entry(/^Mew Lake, /), edit),
+	scene("editor", "seed=demo", entry(/^Mew Lake /), edit),
 	scene("editor-longest", "seed=longest", longest, edit, foot),
 ];

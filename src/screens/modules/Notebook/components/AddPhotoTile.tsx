@@ -8,10 +8,10 @@ import Tap from "../../../../components/Tap";
 import { radius, space, themedStyles } from "../../../../theme";
 import type { PhotoAdder } from "../usePhotoAdder";
 
-type Props = { adder: PhotoAdder; room: number };
+type Props = { adder: PhotoAdder };
 
 /** The way to the camera and the gallery. It shows the progress while pictures are copied. */
-export default function AddPhotoTile({ adder: { add, busy, progress }, room }: Props): ReactNode {
+export default function AddPhotoTile({ adder: { add, busy, progress } }: Props): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	if (progress) {
@@ -24,11 +24,10 @@ export default function AddPhotoTile({ adder: { add, busy, progress }, room }: P
 			</View>
 		);
 	}
-	const roomText = t("notebook.photos.room", { count: room });
 	return (
 		<Tap
 			aria-label={t("notebook.photos.add")}
-			accessibilityHint={roomText}
+
 			disabled={busy}
 			onPress={add}
 			style={[styles.tile, styles.add]}
@@ -36,9 +35,6 @@ export default function AddPhotoTile({ adder: { add, busy, progress }, room }: P
 			<Icon name="camera-outline" tone="accent" size={24} />
 			<AppText variant="captionStrong" tone="accent" center>
 				{t("notebook.photos.add")}
-			</AppText>
-			<AppText variant="tiny" tone="muted" center>
-				{roomText}
 			</AppText>
 		</Tap>
 	);
@@ -54,6 +50,6 @@ const useStyles = themedStyles((palette) => ({
 		borderStyle: "dashed",
 		borderWidth: 1,
 	},
-	add: { alignItems: "center", gap: 1, paddingHorizontal: space.xs, paddingVertical: 2 },
+	add: { alignItems: "center", gap: space.xs, padding: space.sm },
 	copying: { gap: space.sm, padding: space.sm },
 }));

@@ -22,25 +22,12 @@ export default memo(function EntryCard({ entry, tile }: Props): ReactNode {
 	const format = useFormat();
 	const navigation = useRootNavigation();
 	const { siteName, date, rating, wantReturn, notes } = entry;
-	const spoken = [
-		siteName,
-		format.day(date, "dated"),
-		rating && t("common.stars", { count: rating }),
-		wantReturn && t("notebook.wantReturn"),
-	];
 	return (
 		<Card
-			aria-label={spoken.filter(Boolean).join(", ")}
 			onPress={() => navigation.navigate("NotebookEntry", { entryId: entry.id })}
 			style={[styles.card, !tile && styles.row]}
 		>
-			<EntryCover entry={entry} copy="thumbnail" style={[styles.cover, tile ? styles.above : styles.beside]}>
-				{wantReturn && (
-					<View style={styles.flag}>
-						<Icon name="flag" tone="accent" size={15} />
-					</View>
-				)}
-			</EntryCover>
+			<EntryCover entry={entry} copy="thumbnail" style={[styles.cover, tile ? styles.above : styles.beside]} />
 			<View style={[styles.text, tile ? styles.under : styles.next]}>
 				<AppText variant="strong" numberOfLines={2} style={styles.name}>
 					{siteName}
@@ -57,6 +44,11 @@ export default memo(function EntryCard({ entry, tile }: Props): ReactNode {
 					</AppText>
 				)}
 			</View>
+			{wantReturn && (
+				<View accessible role="img" aria-label={t("notebook.wantReturn")} style={styles.flag}>
+					<Icon name="flag" tone="onAccent" size={14} />
+				</View>
+			)}
 		</Card>
 	);
 });
@@ -70,12 +62,14 @@ const useStyles = themedStyles((palette) => ({
 	flag: {
 		...layout.center,
 		position: "absolute",
-		bottom: 6,
-		left: 6,
-		width: 28,
-		height: 28,
-		backgroundColor: palette.card,
-		borderRadius: radius.round,
+		top: 3,
+		left: 3,
+		width: 32,
+		height: 32,
+		backgroundColor: palette.accent,
+		borderColor: palette.card,
+		borderRadius: radius.field,
+		borderWidth: 3,
 	},
 	text: { gap: space.xs, padding: 6 },
 	under: { paddingTop: space.sm },

@@ -30,23 +30,26 @@ export default function PhotoGrid({ album, onOpen }: Props): ReactNode {
 							style={styles.tile}
 						>
 							<PhotoImage name={photo.localUri} copy="thumbnail" />
-							{index === 0 && (
-								<View style={styles.tag}>
-									<AppText variant="tiny" maxFontSizeMultiplier={1.2}>
-										{t("notebook.photos.cover")}
-									</AppText>
-								</View>
-							)}
 						</Tap>
+						{index === 0 && (
+							<View style={styles.tag}>
+								<AppText variant="tiny" maxFontSizeMultiplier={1.2}>
+									{t("notebook.photos.cover")}
+								</AppText>
+							</View>
+						)}
 					</View>
 				))}
 				{room > 0 && (
 					<View style={[styles.cell, styles.rest, { width }]}>
-						<AddPhotoTile adder={album} room={room} />
+						<AddPhotoTile adder={album} />
 					</View>
 				)}
 			</View>
-			{room === 0 && <FieldNote icon="images-outline" text={t("notebook.photos.full", { limit: MAX_PHOTOS })} />}
+			<FieldNote
+				icon="images-outline"
+				text={room > 0 ? t("notebook.photos.room", { count: room }) : t("notebook.photos.full", { limit: MAX_PHOTOS })}
+			/>
 		</View>
 	);
 }
@@ -58,8 +61,9 @@ const useStyles = themedStyles((palette) => ({
 	tile: { aspectRatio: 1, backgroundColor: palette.chip, borderRadius: radius.field, overflow: "hidden" },
 	tag: {
 		position: "absolute",
-		left: 6,
-		top: 6,
+		pointerEvents: "none",
+		left: 10,
+		top: 10,
 		backgroundColor: palette.card,
 		borderRadius: radius.round,
 		paddingHorizontal: space.sm,

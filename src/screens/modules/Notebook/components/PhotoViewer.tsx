@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Button from "../../../../components/Button";
@@ -31,6 +31,10 @@ export default function PhotoViewer({ album, start, onClose }: Props): ReactNode
 	const found = photos.findIndex(({ id }) => id === shown.id);
 	const page = found >= 0 ? found : Math.min(shown.page, total - 1);
 	const photo = photos[page];
+	// A pager can only be told its page as it mounts, and the one that it replaces may still report a last scroll.
+	const pagerKey = [jumps, ...photos.map(({ id }) => id)].join();
+	const mountedPager = useRef(pagerKey);
+	useLayoutEffect(() => void (mountedPager.current = pagerKey), [pagerKey]);
 	if (!photo) return null;
 
 	const turnTo = (next: number): void => setShown({ id: photos[next]?.id, page: next });
@@ -76,11 +80,10 @@ export default function PhotoViewer({ album, start, onClose }: Props): ReactNode
 				left={<IconButton icon="close" size={26} label={t("common.close")} onPress={onClose} />}
 				right={!roomy && actions}
 			/>
-			{/* A pager can only be told its page as it mounts. */}
 			<Pager
-				key={[jumps, ...photos.map(({ id }) => id)].join()}
+				key={pagerKey}
 				initialPage={page}
-				onPageChange={turnTo}
+				onPageChange={(next) => mountedPager.current === pagerKey && turnTo(next)}
 				style={layout.fill}
 			>
 				{photos.map(({ id, localUri }, index) => (
