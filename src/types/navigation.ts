@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Draft } from "../domain/notebook/draft";
 import type { Trip } from "../domain/records/trip";
 
 export type MainRoutes = { Home: undefined; Trips: undefined; Checklists: undefined; FirstAid: undefined };
@@ -21,8 +22,9 @@ export type RootRoutes = {
 	SkyTimes: { tripId?: string } | undefined;
 	StarMap: undefined;
 	Notebook: undefined;
-	NotebookEntry: { entryId: string };
-	NotebookEditor: { entryId?: string } | undefined;
+	/** `draft` is what was under way when the app was last killed. */
+	NotebookEntry: { entryId: string; draft?: Draft };
+	NotebookEditor: { entryId?: string; draft?: Draft } | undefined;
 };
 
 export type ScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>;

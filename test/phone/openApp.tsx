@@ -17,7 +17,7 @@ beforeEach(() => jest.useFakeTimers({ now: new Date(`${TODAY}T10:00`) }));
 afterEach(() => jest.useRealTimers());
 
 /** Lets that much time pass on the fake clock. */
-export const pass = (milliseconds = 200) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+export const pass = (milliseconds = 400) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 /** Launches the whole app on stand-ins. Pass the returned `storage` to a second call to restart it. */
 export async function openApp({

@@ -8,6 +8,7 @@ import type { ByteSource } from "../../domain/backup/zipDirectory";
 import type { PhotoFiles } from "../../services/photos";
 import { commit } from "../commit";
 import type { Thunk } from "../createStore";
+import { beginFileWork, succeeds, type FileServices } from "../notebook/files";
 import { wholeSnapshot } from "./wholeSnapshot";
 
 /** What an export holds, and what restoring it would do. */
@@ -51,10 +52,12 @@ export type Restored = {
 /** Copies the photos, then merges the records as one change. If it fails or is cancelled, the copies are taken back. */
 export function restore(
 	{ source, incoming }: Preview,
-	photos: PhotoFiles,
+	services: FileServices,
 	{ onProgress, onDamage }: Watcher,
 ): Thunk<Promise<Restored>> {
 	return async (dispatch) => {
+		const { photos } = services;
+		const endWork = await beginFileWork(services);
 		const written: string[] = [];
 		const damaged = new Set<string>();
 		const copy = async ({ id, from, to }: PhotoCopy): Promise<void> => {
@@ -76,9 +79,11 @@ export function restore(
 				commit(({ records, newId }) => merge(takeSnapshot(records, sound), sound, newId)),
 			);
 			if (!committed) throw new Refusal({ kind: "unreadable" });
-			return { added: { ...committed.added, photos: written.length }, saved: await committed.saved };
+			const saved = await committed.saved;
+			await endWork(saved);
+			return { added: { ...committed.added, photos: written.length }, saved };
 		} catch (error) {
-			await photos.remove(written);
+			await endWork(await succeeds(photos.remove(written)));
 			throw error;
 		}
 	};

@@ -1,5 +1,5 @@
 import type { Picture } from "../../domain/notebook/form";
-import type { CopyProblem } from "../../services/photos";
+import type { PhotoService, CopyProblem } from "../../services/photos";
 import { beginFileWork, type FileServices } from "./files";
 
 export type Progress = { done: number; total: number };
@@ -17,7 +17,7 @@ export type CopyTarget = {
 
 /** Copies picked pictures into the photo folder one at a time, so that only one is ever decoded. */
 export async function copyPhotos(
-	services: FileServices,
+	services: FileServices & { photos: PhotoService },
 	picked: readonly string[],
 	{ room, adopt, isGone }: CopyTarget,
 	onProgress: (progress: Progress) => void,

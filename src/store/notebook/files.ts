@@ -1,10 +1,11 @@
 import type { Freed } from "../../domain/notebook/photos";
 import type { Plan } from "../../domain/records/change";
 import type { Services } from "../../services";
+import type { PhotoFiles } from "../../services/photos";
 import { commit } from "../commit";
 import type { Thunk } from "../createStore";
 
-export type FileServices = Pick<Services, "storage" | "photos" | "newId">;
+export type FileServices = Pick<Services, "storage" | "newId"> & { photos: PhotoFiles };
 
 /** Records and files cannot change in one step. A key with this prefix says that they may be out of step. */
 export const FILE_WORK_PREFIX = "campluna:photo-work:";

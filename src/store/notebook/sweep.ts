@@ -8,7 +8,7 @@ import { FILE_WORK_PREFIX, isFileWorkUnderWay, type FileServices } from "./files
  * Deletes the photo files that interrupted work left with no owner. With no such work it looks at neither the folder
  * nor the photo records. In any doubt it does nothing, and a later launch tries again.
  */
-export function sweepPhotos(services: FileServices, mayBeRestoring: () => boolean): Thunk<Promise<void>> {
+export function sweepPhotos(services: FileServices): Thunk<Promise<void>> {
 	const { storage, photos } = services;
 	return async (dispatch, getState) => {
 		const marks = (await storage.keys()).filter((key) => key.startsWith(FILE_WORK_PREFIX));
@@ -18,8 +18,7 @@ export function sweepPhotos(services: FileServices, mayBeRestoring: () => boolea
 		const names = await photos.list();
 		const read = await dispatch(readGroups("photos", Object.keys(getState().records.children.photos)));
 		const drafting = (await storage.get(DRAFT_KEY)) !== null;
-		if (!read || drafting || !selectStorageSound(getState()) || isFileWorkUnderWay(services) || mayBeRestoring())
-			return;
+		if (!read || drafting || !selectStorageSound(getState()) || isFileWorkUnderWay(services)) return;
 
 		const records = Object.values(getState().records.children.photos).flatMap((group) => group ?? []);
 		const owned = new Set(records.map(({ localUri }) => localUri));

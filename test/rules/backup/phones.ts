@@ -2,7 +2,7 @@ import { demo } from "../../../dev/seeds/demo";
 import { exportJournal } from "../../../src/store/backup/export";
 import { previewRestore, restore } from "../../../src/store/backup/restore";
 import { journalIn } from "../../helpers/exportJournal";
-import { everything, launch, run } from "../../helpers/store";
+import { everything, launch, newId, run } from "../../helpers/store";
 import { memoryArchive, memoryFile } from "../../standIns/memoryArchive";
 import { memoryPhotos } from "../../standIns/memoryPhotos";
 import { memoryStorage } from "../../standIns/memoryStorage";
@@ -39,7 +39,9 @@ export async function restoreInto(phone, zip, watcher = {}) {
 	const onDamage = () => Promise.reject(new Error("A photo is damaged"));
 	return {
 		...previewed,
-		...(await phone.store.dispatch(restore(previewed, phone.photos, { onProgress: goOn, onDamage, ...watcher }))),
+		...(await phone.store.dispatch(
+			restore(previewed, { ...phone, newId }, { onProgress: goOn, onDamage, ...watcher }),
+		)),
 	};
 }
 

@@ -1,8 +1,10 @@
 import { demo } from "../../../dev/seeds/demo";
 import { history } from "../../../dev/seeds/history";
 import { longest } from "../../../dev/seeds/longest";
+import { sweepPhotos } from "../../../src/store/notebook/sweep";
 import { changeSettings } from "../../../src/store/settings";
 import { fixture, jsonIn, repack, withFlippedBit, withJson } from "../../helpers/exportFiles";
+import { memoryPhotos } from "../../standIns/memoryPhotos";
 import { memoryStorage } from "../../standIns/memoryStorage";
 import { act, contents, demoPhone, emptyPhone, exportFrom, goOn, jpeg, preview, restoreInto } from "./phones";
 
@@ -147,4 +149,20 @@ test("a trip that was lost to damage comes back to its meals, and doubles none",
 	const phone = { ...(await emptyPhone(old.storage)), photos: old.photos };
 	expect((await restoreInto(phone, zip)).added).toMatchObject({ trips: 1, meals: 0 });
 	expect(await contents(phone)).toStrictEqual(before);
+});
+
+test("the photos of a restore are swept after a kill, and never while it runs", async () => {
+	const phone = await emptyPhone();
+	const sweep = async (each) => each.store.dispatch(sweepPhotos(each)).then(() => each.photos.files.size);
+	let left;
+	const onProgress = async ({ step }) => {
+		if (step !== "saving") return;
+		const killed = {
+			...(await emptyPhone(memoryStorage(phone.storage.values))),
+			photos: memoryPhotos(phone.photos.files),
+		};
+		left = { running: await sweep(phone), killed: await sweep(killed) };
+	};
+	await restoreInto(phone, (await exportFrom(await demoPhone())).zip, { onProgress });
+	expect(left).toEqual({ running: 6, killed: 0 });
 });

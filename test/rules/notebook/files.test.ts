@@ -11,10 +11,10 @@ import { FORM, notebookWith, pictures, values } from "./kit";
 
 const fail = () => Promise.reject(new Error("disk"));
 
-async function relaunch(services, mayBeRestoring = false) {
+async function relaunch(services) {
 	const store = await launch(services.storage);
 	const draft = await store.dispatch(recoverDraft(services));
-	await store.dispatch(sweepPhotos(services, () => mayBeRestoring));
+	await store.dispatch(sweepPhotos(services));
 	return { store, draft };
 }
 
@@ -98,12 +98,6 @@ describe("the sweep", () => {
 		await relaunch(kit.services);
 		await relaunch(kit.services);
 		expect(kit.files()).toBe("abz");
-	});
-
-	test("deletes nothing while a restore may be running", async () => {
-		const { services, files } = await withStray();
-		await relaunch(services, true);
-		expect(files()).toBe("abz");
 	});
 });
 

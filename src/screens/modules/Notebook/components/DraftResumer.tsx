@@ -16,9 +16,7 @@ export default function DraftResumer(): ReactNode {
 
 	const recover = useEffectEvent(async () => {
 		const draft = await dispatch(recoverDraft(services));
-		// A restore, which starts in Settings, writes its files before its records.
-		const inSettings = (): boolean => !!navigation?.getRootState()?.routes.some(({ name }) => name === "Settings");
-		if (!draft) return dispatch(sweepPhotos(services, inSettings));
+		if (!draft) return dispatch(sweepPhotos(services));
 
 		const { entryId, basedOn, form } = draft;
 		const page = { name: "NotebookEntry", params: { entryId, draft: form ? undefined : draft } };

@@ -4,10 +4,10 @@ import Header from "../../../../components/frame/Header";
 import Screen from "../../../../components/frame/Screen";
 import { useRecord } from "../../../../store/hooks";
 import EditorForm from "../components/EditorForm";
-import type { ResumableProps } from "../resumable";
+import type { ScreenProps } from "../../../../types/navigation";
 import { usePhotos } from "../usePhotos";
 
-export default function NotebookEditorScreen({ route: { params } }: ResumableProps<"NotebookEditor">): ReactNode {
+export default function NotebookEditorScreen({ route: { params } }: ScreenProps<"NotebookEditor">): ReactNode {
 	const { t } = useTranslation();
 	const entry = useRecord("entries", params?.entryId);
 	const stored = usePhotos(params?.entryId);

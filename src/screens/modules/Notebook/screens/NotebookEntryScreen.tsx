@@ -5,9 +5,9 @@ import Screen from "../../../../components/frame/Screen";
 import IconButton from "../../../../components/IconButton";
 import { useRecord } from "../../../../store/hooks";
 import EntryPage from "../components/EntryPage";
-import type { ResumableProps } from "../resumable";
+import type { ScreenProps } from "../../../../types/navigation";
 
-export default function NotebookEntryScreen({ navigation, route }: ResumableProps<"NotebookEntry">): ReactNode {
+export default function NotebookEntryScreen({ navigation, route }: ScreenProps<"NotebookEntry">): ReactNode {
 	const { t } = useTranslation();
 	const { entryId, draft } = route.params;
 	const entry = useRecord("entries", entryId);

@@ -13,7 +13,8 @@ type Backup = Omit<Stages, "start"> & { startExport(): void; startRestore(): Pro
 export function useBackup(): Backup {
 	const { t, i18n } = useTranslation();
 	const dispatch = useAppDispatch();
-	const { archive, photos } = useServices();
+	const services = useServices();
+	const { archive, photos } = services;
 	const journal = journalWriter({
 		t,
 		tag: i18n.language,
@@ -44,7 +45,7 @@ export function useBackup(): Backup {
 				const preview = await dispatch(previewRestore(file, photos, onProgress));
 				await ask((proceed) => ({ name: "preview", preview, proceed }));
 				const onDamage = (count: number): Promise<void> => ask((proceed) => ({ name: "damage", count, proceed }));
-				show({ name: "restored", restored: await dispatch(restore(preview, photos, { onProgress, onDamage })) });
+				show({ name: "restored", restored: await dispatch(restore(preview, services, { onProgress, onDamage })) });
 			} finally {
 				file.release();
 			}
