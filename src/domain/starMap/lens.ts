@@ -24,10 +24,10 @@ export type Lens = Size & {
 };
 
 /** Points drawn beyond each edge of the map, so that a picture can be slid a little before it is drawn again. */
-export const OVERSCAN = 56;
+export const OVERSCAN = 100;
 
 /** However narrow the window, its corners stay well short of the point behind the viewer, which has no image. */
-const FURTHEST_CORNER = Math.tan((112 * DEGREE) / 2);
+const FURTHEST_CORNER = Math.tan((118 * DEGREE) / 2);
 
 /** Points from the middle of the map to a corner of what is drawn. */
 export function cornerOf({ width, height }: Size): number {

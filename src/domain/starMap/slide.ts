@@ -4,7 +4,7 @@ import { axesAt, distance, lensOf, middleOfMap, OVERSCAN, project, unproject, ty
 export type Slide = { x: number; y: number; angle: number; scale: number };
 
 /** Points that a corner of the map may be out at rest, or else as a multiple of its movement in the last frame. */
-const TOLERANCE = { atRest: 1, moving: 1.2 };
+const TOLERANCE = { atRest: 1, moving: 2 };
 /** A slide also tilts and swells the names, which counts as the error that it makes over this many points. */
 const NAME_LENGTH = 150;
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import NoticeBar from "../../../../../components/frame/NoticeBar";
 import StorageBanner from "../../../../../components/frame/StorageBanner";
 import type { Box, Size } from "../../../../../domain/starMap/lens";
-import { space } from "../../../../../theme";
+import { space, TOUCH_SIZE } from "../../../../../theme";
 
 export type OverlayPart = "top" | "cards" | "bottom";
 
@@ -25,6 +25,8 @@ export default function MapOverlay({ top, cards, bottom, size, onCover }: Props)
 	};
 	const onSide = size.width > size.height;
 	const maxWidth = onSide ? Math.min(WIDEST, size.width / 2 - CLEARING - padding.paddingLeft) : WIDEST;
+	// With large text the card scrolls, and the middle of an upright map stays in sight.
+	const maxHeight = onSide ? undefined : size.height / 2 - padding.paddingBottom - TOUCH_SIZE - space.lg;
 	const measured = (part: OverlayPart) => ({
 		style: [styles.part, styles[part], { maxWidth }],
 		onLayout: (event: LayoutChangeEvent) => onCover(part, event.nativeEvent.layout),
@@ -34,7 +36,12 @@ export default function MapOverlay({ top, cards, bottom, size, onCover }: Props)
 		<View style={[styles.overlay, padding, !onSide && styles.centred]}>
 			<View {...measured("top")}>{top}</View>
 			<View {...measured("cards")}>
-				<ScrollView bounces={false} showsVerticalScrollIndicator={false} contentContainerStyle={styles.stack}>
+				<ScrollView
+					style={{ maxHeight }}
+					bounces={false}
+					showsVerticalScrollIndicator={false}
+					contentContainerStyle={styles.stack}
+				>
 					<StorageBanner />
 					{cards}
 				</ScrollView>

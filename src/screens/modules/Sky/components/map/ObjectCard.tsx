@@ -34,7 +34,7 @@ export default function ObjectCard({ sky, object, onClose, children }: Props): R
 				</AppText>
 				{object.aliases.length > 0 && (
 					<AppText variant="italic" tone="muted" style={layout.shrink}>
-						{object.aliases.join(", ")}
+						{object.aliases[0]}
 					</AppText>
 				)}
 			</View>

@@ -34,7 +34,7 @@ export default function SkyView({ rig, chart, size, covered }: Props): ReactNode
 	const bounds = { width: size.width, height: size.height };
 
 	// In coarse steps, so that a screen reader is not interrupted by every tremor.
-	const aim = aimOf(view.attitude);
+	const aim = aimOf(drawn.attitude);
 	const azimuth = 45 * Math.round(aim.azimuth / 45);
 	const altitude = 5 * Math.round(aim.altitude / 5);
 	const label = useMemo(
@@ -44,7 +44,7 @@ export default function SkyView({ rig, chart, size, covered }: Props): ReactNode
 
 	return (
 		<View accessible role="img" aria-label={label} style={[styles.window, bounds, { backgroundColor: inks.lowSky }]}>
-			<View style={[ownLayer, bounds, { transform }]}>
+			<View style={[(drawn !== view || before !== view) && ownLayer, bounds, { transform }]}>
 				<SkyPicture view={drawn} chart={chart} size={size} covered={covered} inks={inks} />
 			</View>
 		</View>
