@@ -40,6 +40,8 @@ export default function Input({
 				keyboardAppearance={palette.dark ? "dark" : "light"}
 				placeholderTextColor={palette.muted}
 				cursorColor={palette.accent}
+				selectionColor={`${palette.accent}99`}
+				selectionHandleColor={palette.accent}
 				maxFontSizeMultiplier={2}
 				disableFullscreenUI
 				{...props}

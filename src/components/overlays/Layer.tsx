@@ -9,13 +9,15 @@ type Props = {
 	place: "center" | "bottom";
 	/** Called for a tap outside and for Android's Back. */
 	onClose(): void;
+	/** Another layer is open over this one. */
+	covered?: boolean;
 	children: ReactNode;
 };
 
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"] as const;
 
 /** The base of sheets and dialogs: a panel over the dimmed screen, clear of the keyboard and the system bars. */
-export default function Layer({ label, place, onClose, children }: Props): ReactNode {
+export default function Layer({ label, place, onClose, covered, children }: Props): ReactNode {
 	const styles = useStyles();
 	const { top, bottom, left, right } = useSafeAreaInsets();
 	const rise = useSharedValue<number>(space.xl);
@@ -29,6 +31,7 @@ export default function Layer({ label, place, onClose, children }: Props): React
 			statusBarTranslucent
 			navigationBarTranslucent
 			aria-label={label}
+			aria-hidden={covered}
 			supportedOrientations={[...ORIENTATIONS]}
 			onRequestClose={onClose}
 		>

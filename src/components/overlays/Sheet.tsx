@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../Button";
 import FormScroll from "../forms/FormScroll";
+import { OpenDialogContext } from "./dialogContext";
 import DialogOutlet from "./DialogOutlet";
 import TitledLayer from "./TitledLayer";
 import { useDialogs } from "./useDialogs";
@@ -24,6 +25,7 @@ type Props = {
 export default function Sheet({ title, onClose, onSave, dirty, attempts, scroll = true, children }: Props): ReactNode {
 	const { t } = useTranslation();
 	const dialogs = useDialogs();
+	const covered = !!use(OpenDialogContext).dialog;
 	const close = async (): Promise<void> => {
 		if (!dirty || (await dialogs.confirmDiscard())) onClose();
 	};
@@ -31,6 +33,7 @@ export default function Sheet({ title, onClose, onSave, dirty, attempts, scroll 
 		<TitledLayer
 			title={title}
 			onClose={close}
+			covered={covered}
 			right={onSave && <Button kind="plain" label={t("common.save")} onPress={() => onSave()} />}
 		>
 			{scroll ? <FormScroll attempts={attempts}>{children}</FormScroll> : children}
