@@ -1,0 +1,6 @@
+module.exports = {
+	name: "Campluna",
+	slug: "campluna",
+	platforms: ["web"],
+	web: { output: "single", favicon: require.resolve("../../assets/brand/favicon.png") },
+};
