@@ -1,7 +1,7 @@
 // npx tsx scripts/stars.ts <xplanet's BSC> <d3-celestial's constellations.lines.json>: see docs/star-map.md.
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { sortBy } from "../src/domain/lists";
+import { sortBy, times } from "../src/domain/lists";
 import type { Vector } from "../src/domain/sky";
 import { DEGREE } from "../src/domain/sky/angles";
 import { FAINTEST, type StarTable } from "../src/domain/starMap/starData";
@@ -41,15 +41,13 @@ function readStars(file: string) {
 /** A stroke's corners, and points along the lines between them. */
 function trace(corners: Vector[]): Vector[] {
 	const step = (from: Vector, to: Vector, share: number) => unit(addScaled(addScaled(from, from, -share), to, share));
-	return corners
-		.slice(1)
-		.flatMap((to, index) => Array.from({ length: 13 }, (_, n) => step(corners[index]!, to, n / 12)));
+	return corners.slice(1).flatMap((to, index) => times(13, (n) => step(corners[index]!, to, n / 12)));
 }
 
 /** The spot near a figure's middle that best keeps its name clear of what is drawn. */
 function nameSpot(middle: Vector, drawn: Vector[]): [number, number] {
 	const near = drawn.filter((point) => separation(point, middle) < 25 * DEGREE);
-	const shifts = Array.from({ length: 21 }, (_, index) => (index - 10) * DEGREE);
+	const shifts = times(21, (index) => (index - 10) * DEGREE);
 	const spots = shifts.flatMap((x) => shifts.flatMap((y) => shifts.map((z) => unit(addScaled(middle, [x, y, z], 1)))));
 	const room = (spot: Vector) => Math.min(NAME_ROOM, ...near.map((point) => separation(point, spot)));
 	const [x, y, z] = sortBy(spots, (spot) => STRAY_COST * separation(spot, middle) - room(spot))[0]!;

@@ -1,4 +1,5 @@
 import { daysBetween } from "../../src/domain/calendar";
+import { times } from "../../src/domain/lists";
 import { diceFor, type Dice } from "../../src/domain/notebook/dice";
 import type { Size } from "../../src/domain/notebook/photoSize";
 
@@ -50,7 +51,7 @@ function glow({ pen }: Easel, x: number, y: number, across: number, up: number, 
 function spruce({ between }: Dice, x: number, y: number, height: number): string {
 	const boughs = Math.max(4, Math.round(height / 22));
 	const side = (way: number): string[] =>
-		Array.from({ length: boughs }, (_, index) => {
+		times(boughs, (index) => {
 			const depth = (index + 1) / boughs;
 			const reach = way * height * 0.17 * depth * between(0.65, 1.15);
 			const level = y - height * (1 - depth * 0.94);
@@ -82,7 +83,7 @@ function paintRanges(easel: Easel): void {
 		[220, "48"],
 		[110, "14"],
 	] as const) {
-		let heights = Array.from({ length: 7 }, (_, at) => rise * relief * dice.between(0.6, 0.95) * (at % 2 ? 1.4 : 0.9));
+		let heights = times(7, (at) => rise * relief * dice.between(0.6, 0.95) * (at % 2 ? 1.4 : 0.9));
 		for (let rough = rise / 8; heights.length < 300; rough *= 0.55) {
 			heights = heights.flatMap((here, at, all) =>
 				at === 0 ? here : [(all[at - 1]! + here) / 2 + dice.between(-rough, rough), here],

@@ -1,3 +1,4 @@
+import { times } from "../../src/domain/lists";
 import type { Plan } from "../../src/domain/records/change";
 import { SLOTS } from "../../src/domain/records/meal";
 import { MENU } from "./demo";
@@ -12,7 +13,7 @@ const DAYS_A_BOX = 6;
  * grocery list grows with the trip.
  */
 export function expedition(days: number): Plan {
-	const meals = Array.from({ length: days }, (_, day) =>
+	const meals = times(days, (day) =>
 		SLOTS.map((slot, column): SampleMeal => {
 			const titles = MENU.filter((meal) => meal[1] === slot).map((meal) => meal[2]);
 			const first = ((day * SLOTS.length + column) * ROWS) % PANTRY.length;

@@ -1,4 +1,5 @@
 import { shiftDay } from "../../src/domain/calendar";
+import { times } from "../../src/domain/lists";
 import { combine, type Plan } from "../../src/domain/records/change";
 import { SLOTS } from "../../src/domain/records/meal";
 import { GEAR, MENU } from "./demo";
@@ -19,8 +20,6 @@ const PANTRY = MENU.flatMap(([, , , ingredients]) => ingredients);
 const NOTES = "Level pad, good shade and a short walk to the water. The wind drops after sunset. ".repeat(4).trim();
 const DAYS_APART = 18;
 
-const times = <T>(count: number, make: (index: number) => T): T[] =>
-	Array.from({ length: count }, (_, index) => make(index));
 const cycle = <T>(options: readonly T[], index: number): T => options[index % options.length] as T;
 
 const items = times(150, (index): SampleItem => {

@@ -1,4 +1,5 @@
 import { shiftDay } from "../../src/domain/calendar";
+import { times } from "../../src/domain/lists";
 import { combine, type Change, type PlanContext } from "../../src/domain/records/change";
 import { MAX_LIST_NAME } from "../../src/domain/records/checklist";
 import type { Slot, Unit } from "../../src/domain/records/meal";
@@ -45,7 +46,7 @@ export function sampleEntry(
 	{ photos = 0, ...fields }: SampleEntry & { siteName: string },
 ): Change {
 	const entry = { id: newId(), date: today, wantReturn: false, createdAt: now, ...fields };
-	const records = Array.from({ length: photos }, (_, sortOrder) => ({
+	const records = times(photos, (sortOrder) => ({
 		id: newId(),
 		entryId: entry.id,
 		localUri: `sample-${entry.date}-${sortOrder}.jpg`,

@@ -5,6 +5,7 @@ import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { isValid } from "date-fns/isValid";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
+import { times } from "./lists";
 
 /** A calendar day, YYYY-MM-DD. It has no time zone, and days compare as text. */
 export type Day = string;
@@ -48,8 +49,8 @@ export function monthOf(day: Day, offset = 0): Day {
 export function monthGrid(month: Day, weekStart: number): (Day | undefined)[][] {
 	const first = startOf(month);
 	const blanks = (first.getDay() - weekStart + 7) % 7;
-	return Array.from({ length: 6 }, (_, row) =>
-		Array.from({ length: 7 }, (_, column) => {
+	return times(6, (row) =>
+		times(7, (column) => {
 			const offset = row * 7 + column - blanks;
 			return offset >= 0 && offset < getDaysInMonth(first) ? shiftDay(month, offset) : undefined;
 		}),

@@ -10,7 +10,7 @@ const COMPASS_WORD = /(?<![a-z])(?:north|norte|nord|south|sud|sur|east|este|est|
 
 const isLetter = (token: string): boolean => /^[nsewo]$/.test(token);
 
-function tidy(text: string): string {
+function inOneNotation(text: string): string {
 	const lower = text
 		.replace(/[º˚]/g, "°")
 		.replace(/[′’‘´`″“”"]/g, "'")
@@ -59,7 +59,7 @@ function readAngle(tokens: string[]): { degrees: number; isLongitude?: boolean }
 /** Reads a latitude and a longitude as people type or paste them. */
 export function parseCoordinates(text: string): Place | CoordinateProblem {
 	if (text.length > LONGEST) return "coordinatesUnreadable";
-	const labelled = tidy(text);
+	const labelled = inOneNotation(text);
 	const plain = labelled.replace(AXIS_LABEL, " ");
 	if (/^\D*\d+,\d+(,\d+)?\D*$/.test(plain)) return "coordinatesAmbiguous";
 

@@ -17,3 +17,11 @@ export function sortBy<T>(items: readonly T[], keyOf: (item: T) => string | numb
 		.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
 		.map(({ item }) => item);
 }
+
+export function byId<T extends { id: string }>(records: readonly T[]): Map<string | undefined, T> {
+	return new Map(records.map((record) => [record.id, record]));
+}
+
+export function times<T>(count: number, make: (index: number) => T): T[] {
+	return Array.from({ length: count }, (_, index) => make(index));
+}

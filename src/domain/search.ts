@@ -1,4 +1,5 @@
 import { remove as removeAccents } from "remove-accents";
+import { memoized } from "./memoized";
 
 /** Text as a search compares it: lower case, with no accents, ligatures or punctuation. */
 export function fold(text: string): string {
@@ -18,14 +19,10 @@ export function matcher(query: string): (folded: string) => boolean {
 export function searchBy<T extends object>(
 	textOf: (record: T) => string,
 ): (records: readonly T[], query: string) => readonly T[] {
-	const folded = new WeakMap<T, string>();
+	const folded = memoized((record: T) => fold(textOf(record)));
 	return (records, query) => {
 		if (!query.trim()) return records;
 		const matches = matcher(query);
-		return records.filter((record) => {
-			const text = folded.get(record) ?? fold(textOf(record));
-			folded.set(record, text);
-			return matches(text);
-		});
+		return records.filter((record) => matches(folded(record)));
 	};
 }

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { clamp } from "../domain/numbers";
 import { asFraction } from "../domain/quantities/quantity";
 import { SHOWN_DECIMALS, type Reading } from "../domain/quantities/total";
 import { MEASURES } from "../domain/quantities/units";
@@ -9,7 +10,7 @@ import type { Format } from "./format";
 export function unitText(t: TFunction, unit: Unit, quantity = unit === "pcs" ? 2 : 1): string {
 	if (unit !== "pcs" && unit !== "cup" && unit !== "tbsp" && unit !== "tsp") return t(`meals.units.${unit}`);
 	// Half a cup is singular in all three languages.
-	return t(`meals.counted.${unit}`, { count: Math.min(Math.max(quantity, 1), 2) });
+	return t(`meals.counted.${unit}`, { count: clamp(quantity, 1, 2) });
 }
 
 /** "1.2 kg", "1 lb 4 oz", "1½ cups" or "× 3". Thousands are not grouped, since the mark could be read as a decimal one. */

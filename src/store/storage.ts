@@ -4,15 +4,13 @@ import type { Thunk } from "./createStore";
 import { NewerFormatError } from "./persistence/envelope";
 import { databaseOpened, groupsRead } from "./records";
 import { healthChecked, phaseChanged, saveEnded } from "./storageStatus";
+import { succeeds } from "./succeeds";
 
 /** Stores a change along with any that failed before it. Resolves to whether everything is now saved. */
 export function save(change: Change = {}): Thunk<Promise<boolean>> {
 	return async (dispatch, getState, { database }) => {
 		if (getState().storage.phase !== "open") return false;
-		const saved = await database.write(change).then(
-			() => true,
-			() => false,
-		);
+		const saved = await succeeds(database.write(change));
 		dispatch(saveEnded(saved));
 		dispatch(healthChecked(database.health));
 		return saved;

@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
+import { memoized } from "../domain/memoized";
 import { palettes, type Palette } from "./palettes";
 
 export const PaletteContext = createContext<Palette>(palettes.basecamp);
@@ -10,11 +11,8 @@ export function usePalette(): Palette {
 
 /** Makes a component's style hook. Each palette's styles are built once, for all instances. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (palette: Palette) => T): () => T {
-	const built = new WeakMap<Palette, T>();
+	const stylesIn = memoized((palette: Palette) => StyleSheet.create(build(palette)));
 	return function useThemedStyles() {
-		const palette = usePalette();
-		const styles = built.get(palette) ?? StyleSheet.create(build(palette));
-		built.set(palette, styles);
-		return styles;
+		return stylesIn(usePalette());
 	};
 }

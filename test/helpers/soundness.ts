@@ -1,10 +1,7 @@
-import { groupBy } from "../../src/domain/lists";
+import { byId, groupBy } from "../../src/domain/lists";
 import { MAX_PHOTOS } from "../../src/domain/records/notebook";
 import { tripDays } from "../../src/domain/trips/status";
 import type { Everything } from "./store";
-
-const byId = <T extends { id: string }>(records: T[]): Map<string | undefined, T> =>
-	new Map(records.map((record) => [record.id, record]));
 
 function atMost<T>(limit: number, records: T[], keyOf: (record: T) => string): boolean {
 	return [...groupBy(records, keyOf).values()].every(({ length }) => length <= limit);

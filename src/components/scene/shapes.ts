@@ -1,3 +1,5 @@
+import { times } from "../../domain/lists";
+
 /** A three-tiered fir standing on (x, y). */
 export function fir(x: number, y: number, height: number): string {
 	const tier = (top: number, bottom: number, half: number): string =>
@@ -7,7 +9,7 @@ export function fir(x: number, y: number, height: number): string {
 
 /** Dots spread evenly over a box with no visible pattern, as one path to stroke with round caps. */
 export function scatter(count: number, width: number, height: number, offset = 0): string {
-	return Array.from({ length: count }, (_, index) => {
+	return times(count, (index) => {
 		const step = index + offset;
 		const x = (step * 0.7549 + 0.06 * Math.sin(step * 12.9) + 1) % 1;
 		const y = (step * 0.5698 + 0.09 * Math.sin(step * 7.3) + 1) % 1;

@@ -1,5 +1,5 @@
 import { yearOf } from "../calendar";
-import { groupBy, sortBy } from "../lists";
+import { byId, groupBy, sortBy } from "../lists";
 import type { NotebookEntry, Photo } from "../records/notebook";
 import type { Trip } from "../records/trip";
 import { totalNights } from "../trips/status";
@@ -19,7 +19,7 @@ export type Journal = {
 export type JournalWriter = (journal: Journal) => Iterable<string>;
 
 export function journalOf({ entries, trips, photos }: Snapshot): Journal {
-	const tripsById = new Map<string | undefined, Trip>(trips.map((trip) => [trip.id, trip]));
+	const tripsById = byId(trips);
 	const albums = groupBy(
 		sortBy(photos, ({ sortOrder }) => sortOrder),
 		({ entryId }) => entryId,

@@ -1,5 +1,5 @@
+import { byId } from "../lists";
 import type { Photo } from "../records/notebook";
-import { byId } from "./merge/versions";
 import type { OpenExport } from "./readExport";
 import type { Snapshot } from "./snapshot";
 

@@ -1,4 +1,4 @@
-import { groupBy } from "../lists";
+import { groupBy, times } from "../lists";
 import { COLLECTIONS, perCollection, type AnyRecord } from "../records/collections";
 import { decodeManifest, decodeRecords, isJpeg, MANIFEST_FILE, photoFile, recordsFile } from "./format";
 import { checkLimit } from "./limits";
@@ -46,7 +46,7 @@ export async function readExport(source: ByteSource, onProgress: OnProgress): Pr
 
 	const manifest = decodeManifest(await read(MANIFEST_FILE));
 	const parts = COLLECTIONS.flatMap((collection) =>
-		Array.from({ length: manifest.parts[collection] }, (_, index) => ({
+		times(manifest.parts[collection], (index) => ({
 			collection,
 			file: recordsFile(collection, index + 1),
 		})),

@@ -1,3 +1,4 @@
+import { memoized } from "../memoized";
 import { termsOf } from "../terms";
 import { inLanguage, LANGUAGES, type Language } from "../language";
 import { fold } from "../search";
@@ -17,8 +18,6 @@ export type Name = { text: string; language?: Language; terms: string[]; tails: 
 /** `tags` are the terms of the kind, the order, the family and the hazard. */
 type Entry = { names: Name[]; tags: Set<string>; lines: Partial<Record<Language, string[][]>> };
 
-const entries = new WeakMap<Species, Entry>();
-
 function nameFor(text: string, language?: Language): Name {
 	const words = fold(text).split(" ");
 	const tails = words.map((_, from) => words.slice(from).join(""));
@@ -26,18 +25,14 @@ function nameFor(text: string, language?: Language): Name {
 }
 
 /** A species is indexed the first time that it is searched. */
-export function entryFor(species: Species): Entry {
-	const known = entries.get(species);
-	if (known) return known;
+export const entryFor = memoized((species: Species): Entry => {
 	const { commonName, otherNames, scientificName, taxonomy, hazard } = species;
 	const names = LANGUAGES.flatMap((language) =>
 		[inLanguage(commonName, language), ...otherNames[language]].map((text) => nameFor(text, language)),
 	);
 	const tags = [KIND_WORDS[kindOf(species)], taxonomy.order, taxonomy.family, ...Object.values(hazard?.label ?? {})];
-	const entry = { names: [...names, nameFor(scientificName)], tags: new Set(termsOf(tags.join(" "))), lines: {} };
-	entries.set(species, entry);
-	return entry;
-}
+	return { names: [...names, nameFor(scientificName)], tags: new Set(termsOf(tags.join(" "))), lines: {} };
+});
 
 /** The terms of each feature, each look-alike and the caption. Only a query that names no species needs them. */
 export function linesOf(species: Species, language: Language): string[][] {

@@ -1,5 +1,6 @@
 import { distance } from "fastest-levenshtein";
 import { inLanguage, LANGUAGES, type Language } from "../language";
+import { memoized } from "../memoized";
 import { fold } from "../search";
 import { NOT, termsOf } from "../terms";
 import type { Topic } from "./topic";
@@ -14,7 +15,7 @@ type Phrase = { terms: string[]; weight: number };
 /** `names` are the terms of titles and keywords in every language; `text` is the page in the reader's. */
 type Entry = { topic: Topic; names: Map<string, number>; phrases: Phrase[]; text: Set<string> };
 
-const indexes = new WeakMap<readonly Topic[], Partial<Record<Language, Entry[]>>>();
+const indexesOf = memoized<readonly Topic[], Partial<Record<Language, Entry[]>>>(() => ({}));
 
 function entryFor(topic: Topic, readerLanguage: Language): Entry {
 	const names = new Map<string, number>();
@@ -38,9 +39,7 @@ function entryFor(topic: Topic, readerLanguage: Language): Entry {
 }
 
 function indexFor(topics: readonly Topic[], language: Language): Entry[] {
-	const byLanguage = indexes.get(topics) ?? {};
-	indexes.set(topics, byLanguage);
-	return (byLanguage[language] ??= topics.map((topic) => entryFor(topic, language)));
+	return (indexesOf(topics)[language] ??= topics.map((topic) => entryFor(topic, language)));
 }
 
 function bestName({ names }: Entry, matches: (name: string) => boolean): number {

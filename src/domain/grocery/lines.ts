@@ -1,11 +1,11 @@
 import { groupBy, sortBy } from "../lists";
 import { cellNumber } from "../meals/grid";
 import { nameKey } from "../meals/names";
-import { tidy } from "../packing/names";
 import { MEASURES, sumOf, type Amount } from "../quantities/units";
 import type { GroceryState } from "../records/grocery";
 import type { Ingredient, IngredientValues, Meal } from "../records/meal";
 import { fold } from "../search";
+import { tidy } from "../text";
 
 /** What a trip's meals need of one thing. */
 export type Need = {

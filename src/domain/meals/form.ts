@@ -1,8 +1,8 @@
 import * as v from "valibot";
-import { tidy } from "../packing/names";
 import { readQuantity } from "../quantities/quantity";
 import { readIngredient, type TypedIngredient } from "../quantities/readIngredient";
 import { ingredientSchema, mealSchema, type IngredientValues } from "../records/meal";
+import { tidy } from "../text";
 import { isBlank, settled } from "./rows";
 
 const typedQuantity = v.pipe(

@@ -1,5 +1,5 @@
 import { shiftDay, type Day } from "../calendar";
-import { groupBy, sortBy } from "../lists";
+import { groupBy, sortBy, times } from "../lists";
 import { SLOTS, type Ingredient, type Meal } from "../records/meal";
 import { tripDays, type TripDates } from "../trips/status";
 
@@ -8,7 +8,7 @@ export type Cell = Pick<Meal, "dayIndex" | "slot">;
 
 /** The grid's rows. */
 export function daysOf(trip: TripDates): Day[] {
-	return Array.from({ length: tripDays(trip) }, (_, dayIndex) => shiftDay(trip.arrivalDate, dayIndex));
+	return times(tripDays(trip), (dayIndex) => shiftDay(trip.arrivalDate, dayIndex));
 }
 
 /** Cells count up in the order that they are eaten. */

@@ -1,4 +1,4 @@
-import { tidy } from "../packing/names";
+import { tidy } from "../text";
 
 /** A name as the grocery list compares it. Accents count, since pâte is not pâté. */
 export function nameKey(name: string): string {

@@ -1,7 +1,7 @@
-import { tidy } from "../packing/names";
 import { writeQuantity } from "../quantities/quantity";
 import { readAmount, readIngredient, type TypedIngredient } from "../quantities/readIngredient";
 import type { IngredientValues } from "../records/meal";
+import { tidy } from "../text";
 import { nameKey } from "./names";
 
 export const MAX_INGREDIENTS = 50;

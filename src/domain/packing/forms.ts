@@ -1,6 +1,7 @@
 import * as v from "valibot";
+import { clamp } from "../numbers";
 import { checklistSchema, itemSchema, MAX_QUANTITY, type ChecklistItem } from "../records/checklist";
-import { tidy } from "./names";
+import { tidy } from "../text";
 
 /** An item that belongs to no list yet. */
 export type ItemDraft = Pick<ChecklistItem, "label" | "category" | "quantity" | "packed">;
@@ -24,5 +25,5 @@ export type ItemValues = v.InferOutput<typeof itemFormSchema>;
 
 /** The quantity field after a tap on its plus or minus. */
 export function stepQuantity(text: string, step: 1 | -1): string {
-	return String(Math.min(MAX_QUANTITY, Math.max(1, (Number.parseInt(text, 10) || 0) + step)));
+	return String(clamp((Number.parseInt(text, 10) || 0) + step, 1, MAX_QUANTITY));
 }

@@ -1,8 +1,8 @@
 import * as v from "valibot";
 import { itemSchema, MAX_CATEGORY, MAX_ITEMS, type ChecklistItem } from "../records/checklist";
+import { tidy } from "../text";
 import { byCategory } from "./categories";
 import type { ItemDraft } from "./forms";
-import { tidy } from "./names";
 import { linesOf, outlineOf } from "./outline";
 import { LONGEST_LINE, readItem } from "./readItem";
 import { readLine } from "./readLine";

@@ -1,4 +1,4 @@
-import { tidy } from "./names";
+import { tidy } from "../text";
 import { readLine, type Marked } from "./readLine";
 
 export type Line = Marked & {

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { MAX_LABEL } from "../records/checklist";
+import { tidy } from "../text";
 import { itemFormSchema, type ItemDraft } from "./forms";
-import { tidy } from "./names";
 
 /** No line of this length can hold a label that fits, so no pattern needs to be tried on it. */
 export const LONGEST_LINE = 3 * MAX_LABEL;

@@ -1,6 +1,6 @@
 import { normalizeDigits, numericQuantity } from "numeric-quantity";
-import { tidy } from "../packing/names";
 import { MAX_QUANTITY } from "../records/meal";
+import { tidy } from "../text";
 
 const MIN_QUANTITY = 0.001;
 const LONGEST_NUMBER = 30;

@@ -1,3 +1,5 @@
+import { times } from "../lists";
+import { clamp } from "../numbers";
 import type { Place } from "../place";
 import { DEGREE } from "./angles";
 import type { Crossings } from "./crossings";
@@ -30,9 +32,9 @@ export function dayLength(day: SkyDay): number {
 export function sunCurve(place: Place, { start, end }: Span, steps = 96): CurvePoint[] {
 	// A track's parallax is the horizon's, which is wrong overhead; the Sun's is too small to draw.
 	const track = { ...tracksOver(place, start, end).sun, drop: 0, dropRate: 0 };
-	return Array.from({ length: steps + 1 }, (_, step) => {
+	return times(steps + 1, (step) => {
 		const time = start + ((end - start) * step) / steps;
 		const height = heightAt(track, (time - track.middle) / DAY);
-		return { time, altitude: Math.asin(Math.max(-1, Math.min(1, height))) / DEGREE };
+		return { time, altitude: Math.asin(clamp(height, -1, 1)) / DEGREE };
 	});
 }

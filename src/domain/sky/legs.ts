@@ -1,8 +1,9 @@
+import { clamp } from "../numbers";
 import { slopeAt, valueAt } from "./cubic";
 import { DAY } from "./time";
 import { heightAt, type Track } from "./track";
 
-const { PI, asin, ceil, floor, max, min, tan } = Math;
+const { PI, asin, ceil, floor, tan } = Math;
 
 /** A part of a track that only climbs or only sinks, so that it crosses any altitude once at most. */
 export type Leg = { from: number; to: number; fromHeight: number; toHeight: number };
@@ -19,7 +20,7 @@ function turningPoint(track: Track, transit: number): number {
 	const lean = ((side * track.sinLatitude) / track.cosLatitude - tan(declination.c0)) / hourAngle.c1;
 	let x = (transit * PI - hourAngle.c0) / hourAngle.c1;
 	for (let step = 0; step < 6; step++) {
-		const pastMeridian = asin(max(-1, min(1, lean * slopeAt(declination, x))));
+		const pastMeridian = asin(clamp(lean * slopeAt(declination, x), -1, 1));
 		const correction = (transit * PI + pastMeridian - valueAt(hourAngle, x)) / hourAngle.c1;
 		x += correction;
 		if (correction > -0.005 && correction < 0.005) break;

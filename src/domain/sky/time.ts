@@ -1,3 +1,5 @@
+import { clamp } from "../numbers";
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -14,7 +16,7 @@ const OBSERVED_DELTA_T = [-2.8, 10.4, 21.1, 24.0, 24.3, 29.1, 33.1, 40.2, 50.5, 
 /** Seconds by which the Earth's rotation lags uniform time (Meeus ch. 10). */
 export function deltaT(universalDays: number): number {
 	const decade = 10 + (10 * universalDays) / DAYS_PER_CENTURY;
-	const observed = Math.min(Math.max(decade, 0), OBSERVED_DELTA_T.length - 1);
+	const observed = clamp(decade, 0, OBSERVED_DELTA_T.length - 1);
 	const before = OBSERVED_DELTA_T[Math.floor(observed)]!;
 	const after = OBSERVED_DELTA_T[Math.ceil(observed)]!;
 	// Beyond the table only the tides can be forecast: 32 s per century squared.

@@ -1,10 +1,10 @@
+import { clamp } from "../numbers";
 import type { Place } from "../place";
 import type { SkyPosition } from "../sky";
 import { DEGREE } from "../sky/angles";
 import { aimedAt, aimOf, type Attitude } from "./attitude";
 import { lensOf, type Size, type View } from "./lens";
 import { blend, inverse, product, turnBetween } from "./rotation";
-import { clamp } from "./vectors";
 
 /** The view, and the attitude that it is turning to: the phone's while `following`, or else where it was sent. */
 export type Camera = { view: View; goal: Attitude; following: boolean; sensed?: Attitude };

@@ -1,7 +1,8 @@
+import { clamp } from "../numbers";
 import { DEGREE, signedAngle } from "../sky/angles";
 import type { SkyPosition } from "../sky";
 import { bearingOn, boxAround, isOnMap, mayShow, overlap, project, type Box, type Lens } from "./lens";
-import { clamp, positionOf, separation, towards } from "./vectors";
+import { positionOf, separation, towards } from "./vectors";
 
 const WAYS = ["right", "down", "left", "up"] as const;
 export type Way = (typeof WAYS)[number];

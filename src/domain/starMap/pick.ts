@@ -1,4 +1,5 @@
 import { sortBy } from "../lists";
+import { clamp } from "../numbers";
 import type { Label } from "./drawing/labels";
 import { radiusOf } from "./drawing/sizes";
 import {
@@ -15,7 +16,6 @@ import {
 } from "./lens";
 import { objectsOf, type Sky } from "./skyNow";
 import type { SkyObject } from "./skyObject";
-import { clamp } from "./vectors";
 
 /** Half a thumb, in points. */
 const REACH = 22;

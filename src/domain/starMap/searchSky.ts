@@ -1,4 +1,5 @@
 import { sortBy } from "../lists";
+import { memoized } from "../memoized";
 import { fold, matcher } from "../search";
 import { objectsOf, positionIn, type Sky } from "./skyNow";
 import type { SkyObject } from "./skyObject";
@@ -7,15 +8,10 @@ const ARTICLE = /^(the|le|la|les|l|el|los|las) /;
 const SUGGESTED_MAGNITUDE = 2.1;
 
 /** Keyed by the list of names, which outlasts a body's position. */
-const folded = new WeakMap<readonly string[], string[]>();
-
-function foldedNames({ searchNames }: SkyObject): string[] {
-	// People type both "Orion's Belt" and "Orions Belt".
-	const spellings = (name: string): string[] => (name.includes("’") ? [name, name.replace("’", "")] : [name]);
-	const names = folded.get(searchNames) ?? searchNames.flatMap(spellings).map(fold);
-	folded.set(searchNames, names);
-	return names;
-}
+// People type both "Orion's Belt" and "Orions Belt".
+const spellings = (name: string): string[] => (name.includes("’") ? [name, name.replace("’", "")] : [name]);
+const folded = memoized((names: readonly string[]) => names.flatMap(spellings).map(fold));
+const foldedNames = ({ searchNames }: SkyObject): string[] => folded(searchNames);
 
 /** The well-known objects, those above the horizon first. */
 function suggestions(sky: Sky): SkyObject[] {

@@ -1,10 +1,10 @@
 import { magvar, MODEL_EPOCH, MODEL_VALID_UNTIL } from "magvar";
+import { clamp } from "../numbers";
 import type { Place } from "../place";
 import { DEGREE } from "../sky/angles";
 import { DAY } from "../sky/time";
 import type { Attitude } from "./attitude";
 import { about, product } from "./rotation";
-import { clamp } from "./vectors";
 
 /** Degrees by which a compass points east of true north. Outside the model's years, its nearest one serves. */
 export function declination({ latitude, longitude }: Place, time: number): number {

@@ -2,10 +2,6 @@ import type { Matrix, SkyPosition, Vector } from "../sky";
 import { circleDegrees, DEGREE } from "../sky/angles";
 import { fromSpherical } from "../sky/vectors";
 
-export function clamp(value: number, lowest: number, highest: number): number {
-	return Math.min(highest, Math.max(lowest, value));
-}
-
 export function dot(a: Vector, b: Vector): number {
 	return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }

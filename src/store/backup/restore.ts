@@ -8,7 +8,8 @@ import type { ByteSource } from "../../domain/backup/zipDirectory";
 import type { PhotoFiles } from "../../services/photos";
 import { commit } from "../commit";
 import type { Thunk } from "../createStore";
-import { beginFileWork, succeeds, type FileServices } from "../notebook/files";
+import { beginFileWork, type FileServices } from "../notebook/files";
+import { succeeds } from "../succeeds";
 import { wholeSnapshot } from "./wholeSnapshot";
 
 /** What an export holds, and what restoring it would do. */

@@ -3,7 +3,8 @@ import { draftSchema, type Draft } from "../../domain/notebook/draft";
 import type { StorageService } from "../../services/storage";
 import type { Thunk } from "../createStore";
 import { selectIsWhole, selectRecord } from "../selectors";
-import { beginFileWork, succeeds, type FileServices } from "./files";
+import { succeeds } from "../succeeds";
+import { beginFileWork, type FileServices } from "./files";
 
 export const DRAFT_KEY = "campluna:draft";
 

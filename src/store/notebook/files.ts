@@ -4,6 +4,7 @@ import type { Services } from "../../services";
 import type { PhotoFiles } from "../../services/photos";
 import { commit } from "../commit";
 import type { Thunk } from "../createStore";
+import { succeeds } from "../succeeds";
 
 export type FileServices = Pick<Services, "storage" | "newId"> & { photos: PhotoFiles };
 
@@ -14,14 +15,6 @@ const underWay = new WeakMap<FileServices["photos"], number>();
 
 export function isFileWorkUnderWay({ photos }: FileServices): boolean {
 	return !!underWay.get(photos);
-}
-
-/** Whether the task went through. */
-export function succeeds(task: Promise<unknown>): Promise<boolean> {
-	return task.then(
-		() => true,
-		() => false,
-	);
 }
 
 /**

@@ -1,15 +1,15 @@
 import fc from "fast-check";
 import * as v from "valibot";
+import { times } from "../../../src/domain/lists";
 import { byCategory } from "../../../src/domain/packing/categories";
 import { itemFormSchema } from "../../../src/domain/packing/forms";
 import { readList, writeList } from "../../../src/domain/packing/listText";
-import { tidy } from "../../../src/domain/packing/names";
 import { previewOf } from "../../../src/domain/packing/preview";
 import { itemSchema } from "../../../src/domain/records/checklist";
+import { tidy } from "../../../src/domain/text";
 
 const draft = (category, label, quantity = 1, packed = false) => ({ category, label, quantity, packed });
 const filed = (text) => readList(text).items.map(({ category, label }) => `${category}/${label}`);
-const lines = (count, line) => Array.from({ length: count }, (_, index) => line(index));
 
 describe("a pasted list", () => {
 	const EXPECTED = [draft("Shelter", "Tent"), draft("Shelter", "Peg", 8), draft("Café", "Stove")];
@@ -75,7 +75,7 @@ describe("a pasted list", () => {
 	});
 
 	test("takes 1,000 lines and refuses more", () => {
-		expect(readList(lines(1000, (index) => `Item ${index}\n`).join("\n")).items).toHaveLength(1000);
+		expect(readList(times(1000, (index) => `Item ${index}\n`).join("\n")).items).toHaveLength(1000);
 		for (const text of ["a\n".repeat(1001), "a:\n".repeat(5000), "a".repeat(5_000_000)]) {
 			expect(readList(text)).toBe("checklists.errors.tooManyLines:1000");
 		}
@@ -139,7 +139,7 @@ describe("a shared list", () => {
 		const longest = (index, length) => `${index}${"🔦".repeat(length - String(index).length)}`;
 		expectWhole(
 			longest(0, 40),
-			lines(1000, (index) => draft(longest(index, 30), longest(index, 80), 99, true)),
+			times(1000, (index) => draft(longest(index, 30), longest(index, 80), 99, true)),
 		);
 	});
 });

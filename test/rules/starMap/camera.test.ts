@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { times } from "../../../src/domain/lists";
 import { DEGREE } from "../../../src/domain/sky/angles";
 import { aimedAt, aimOf, fromAngles, fromUpAndField } from "../../../src/domain/starMap/attitude";
 import { advance, drag, FIELD, firstCamera, follow, hold, sense, zoom } from "../../../src/domain/starMap/camera";
@@ -13,7 +14,6 @@ import { attitudes, CAMP, facing, PHONE, views } from "./fixtures";
 const FRAME = 1000 / 60;
 const resting = (view) => ({ view, goal: view.attitude, following: true });
 const degreesBetween = (a, b) => turnBetween(a, b) / DEGREE;
-const series = (length, make) => Array.from({ length }, (_, index) => make(index));
 
 /** The attitude on screen after each reading, at one reading a frame. */
 function film(readings) {
@@ -22,7 +22,7 @@ function film(readings) {
 }
 const largestStep = (frames) =>
 	Math.max(...frames.slice(1).map((frame, index) => degreesBetween(frames[index], frame)));
-const settled = (camera) => series(300, () => FRAME).reduce((state, elapsed) => advance(state, elapsed), camera);
+const settled = (camera) => times(300, () => FRAME).reduce((state, elapsed) => advance(state, elapsed), camera);
 
 describe("following the phone", () => {
 	test("holds steady through half a degree of sensor noise", () => {
@@ -34,7 +34,7 @@ describe("following the phone", () => {
 
 	test("keeps up with a quick turn, and then draws no more frames", () => {
 		const goal = aimedAt({ azimuth: 90, altitude: 30 });
-		const frames = film([facing(0, 30).attitude, ...series(30, () => goal)]);
+		const frames = film([facing(0, 30).attitude, ...times(30, () => goal)]);
 		expect(degreesBetween(frames.at(-1), goal)).toBeLessThan(1);
 		const camera = settled(sense(resting(facing(0, 30)), goal));
 		expect(advance(camera, FRAME)).toBe(camera);
@@ -50,7 +50,7 @@ describe("following the phone", () => {
 				step < 30 ? fromAngles(1, (60 + step) * DEGREE, 0) : fromAngles(1 - Math.PI, (120 - step) * DEGREE, Math.PI),
 		],
 	])("does not jump on passing %s at a degree a frame", (_, reading) => {
-		expect(largestStep(film(series(60, reading)))).toBeLessThan(1.01);
+		expect(largestStep(film(times(60, reading)))).toBeLessThan(1.01);
 	});
 
 	test("gravity and the magnetic field give back any attitude", () => {
@@ -129,7 +129,7 @@ describe("sliding a drawn picture", () => {
 	});
 
 	test("serves for most frames of a steady turn", () => {
-		const frames = series(120, (step) => facing(step, 30));
+		const frames = times(120, (step) => facing(step, 30));
 		let drawn = frames[0];
 		const redrawn = frames
 			.slice(1)

@@ -1,3 +1,4 @@
+import { byId } from "../../lists";
 import { recordSets, type Change } from "../../records/change";
 import {
 	CHILD_COLLECTIONS,
@@ -14,7 +15,7 @@ import { mergeEntries, mergeLists } from "./links";
 import { mergeMeals } from "./meals";
 import { mergePhotos } from "./photos";
 import { mergeSettings } from "./settings";
-import { byId, newestOfEach } from "./versions";
+import { newestOfEach } from "./versions";
 
 /** What a merge does besides adding records, as the names that the camper knows them by. */
 export type Remarks = {

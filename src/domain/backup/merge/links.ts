@@ -1,9 +1,9 @@
-import { groupBy } from "../../lists";
+import { byId, groupBy } from "../../lists";
 import type { Checklist } from "../../records/checklist";
 import type { NotebookEntry } from "../../records/notebook";
 import type { Trip } from "../../records/trip";
 import type { Snapshot } from "../snapshot";
-import { amend, byId, newestFirst, newestOfEach } from "./versions";
+import { amend, newestFirst, newestOfEach } from "./versions";
 
 /** Leaves each trip one list, linked both ways. A list that loses its trip becomes a template. */
 export function mergeLists(

@@ -1,10 +1,10 @@
-import { groupBy } from "../../lists";
+import { byId, groupBy } from "../../lists";
 import type { Ingredient, Meal } from "../../records/meal";
 import type { Trip } from "../../records/trip";
 import { rescheduleMeals } from "../../trips/reschedule";
 import { tripDays } from "../../trips/status";
 import type { Snapshot } from "../snapshot";
-import { amend, byId, newestFirst, newestOfEach } from "./versions";
+import { amend, newestFirst, newestOfEach } from "./versions";
 
 /** One side's version of a meal, with that side's ingredients. `placed` is the meal on the trip's final dates. */
 type Offer = Meal & { placed?: Meal; ingredients: Ingredient[] };

@@ -1,6 +1,6 @@
-import { groupBy, sortBy } from "../../lists";
+import { byId, groupBy, sortBy } from "../../lists";
 import { MAX_PHOTOS, type NotebookEntry, type Photo } from "../../records/notebook";
-import { amend, byId, newestOfEach } from "./versions";
+import { amend, newestOfEach } from "./versions";
 
 /** Joins each entry's photos. Those past the tenth go to a sequel: a new entry for the same site and day. */
 export function mergePhotos(

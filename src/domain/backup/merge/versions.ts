@@ -1,8 +1,6 @@
-type Version = { id: string; updatedAt: string };
+import { byId } from "../../lists";
 
-export function byId<T extends { id: string }>(records: readonly T[]): Map<string | undefined, T> {
-	return new Map(records.map((record) => [record.id, record]));
-}
+type Version = { id: string; updatedAt: string };
 
 const isNewer = (a: Version, b: Version): boolean => a.updatedAt > b.updatedAt;
 

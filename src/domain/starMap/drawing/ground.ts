@@ -1,6 +1,6 @@
+import { clamp } from "../../numbers";
 import type { Vector } from "../../sky";
 import { axesAt, bearingOn, cornerOf, middleOfMap, type Lens, type Point } from "../lens";
-import { clamp } from "../vectors";
 import { through } from "./paths";
 
 export type Disc = Point & { radius: number };

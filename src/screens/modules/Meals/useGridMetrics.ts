@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { clamp } from "../../../domain/numbers";
 import { SLOTS } from "../../../domain/records/meal";
 import { COLUMN_WIDTH, space } from "../../../theme";
 
@@ -23,7 +24,7 @@ export function useGridMetrics(): GridMetrics {
 	const window = useWindowDimensions();
 	const { left, right } = useSafeAreaInsets();
 	const width = Math.min(window.width - left - right, COLUMN_WIDTH);
-	const scale = Math.min(Math.max(window.fontScale, 1), 2);
+	const scale = clamp(window.fontScale, 1, 2);
 	return useMemo(() => {
 		const [margin, gap, paddingHorizontal] = width < 360 ? [6, space.xs, 2] : [10, 6, space.xs];
 		const dayWidth = Math.round((width < 360 ? 34 : 38) * scale);

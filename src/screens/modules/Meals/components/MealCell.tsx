@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import AppText from "../../../../components/AppText";
 import Icon from "../../../../components/Icon";
 import Tap from "../../../../components/Tap";
+import { clamp } from "../../../../domain/numbers";
 import { layout, radius, themedStyles } from "../../../../theme";
 import type { GridMetrics } from "../useGridMetrics";
 
@@ -19,7 +20,7 @@ const LETTER_WIDTH = 0.56;
 /** The largest size, within what stays readable, at which the title's longest word is not broken. */
 function sizeFor(title: string, width: number): { fontSize: number; lineHeight: number } {
 	const longest = Math.max(...title.split(/[\s-]/).map((word) => word.length));
-	const fontSize = Math.max(11, Math.min(width > 100 ? 15 : 13, Math.floor(width / (longest * LETTER_WIDTH))));
+	const fontSize = clamp(Math.floor(width / (longest * LETTER_WIDTH)), 11, width > 100 ? 15 : 13);
 	return { fontSize, lineHeight: fontSize + 3 };
 }
 

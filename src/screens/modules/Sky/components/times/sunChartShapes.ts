@@ -1,3 +1,4 @@
+import { clamp } from "../../../../../domain/numbers";
 import { ALTITUDES, middleOf, sunCurve, type Almanac, type CurvePoint } from "../../../../../domain/sky";
 
 export const CHART = { width: 360, height: 150, horizon: 104 };
@@ -23,8 +24,8 @@ export type SunChartShapes = {
 function brightness(curve: CurvePoint[], step: number): number {
 	let sum = 0;
 	for (let away = 1 - BLEND_STEPS; away < BLEND_STEPS; away++) {
-		const { altitude } = curve[Math.min(Math.max(step + away, 0), curve.length - 1)]!;
-		sum += (BLEND_STEPS - Math.abs(away)) * Math.min(1, Math.max(0, 1 - altitude / ALTITUDES.dark)) ** 2;
+		const { altitude } = curve[clamp(step + away, 0, curve.length - 1)]!;
+		sum += (BLEND_STEPS - Math.abs(away)) * clamp(1 - altitude / ALTITUDES.dark, 0, 1) ** 2;
 	}
 	return sum / BLEND_STEPS ** 2;
 }
