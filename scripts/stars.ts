@@ -4,8 +4,8 @@ import path from "node:path";
 import { sortBy, times } from "../src/domain/lists";
 import type { Vector } from "../src/domain/sky";
 import { DEGREE } from "../src/domain/sky/angles";
+import { addScaled, dot, equatorial, middleOf, separation, unit } from "../src/domain/sky/vectors";
 import { FAINTEST, type StarTable } from "../src/domain/starMap/starData";
-import { addScaled, dot, equatorial, middleOf, separation, unit } from "../src/domain/starMap/vectors";
 
 const OUTPUT = path.join(__dirname, "../src/content/stars/stars.generated.json");
 

@@ -2,10 +2,10 @@ import { watchHeadingAsync } from "expo-location";
 import { Accelerometer, DeviceMotion, Magnetometer, type DeviceMotionMeasurement } from "expo-sensors";
 import { Dimensions, Platform } from "react-native";
 import type { Vector } from "../domain/sky";
+import { addScaled } from "../domain/sky/vectors";
 import { fromAngles, fromUpAndField, type Attitude } from "../domain/starMap/attitude";
 import { compassJudge, type CompassState } from "../domain/starMap/compass";
 import { inferScreenTurn, ofScreen } from "../domain/starMap/screenTurn";
-import { addScaled } from "../domain/starMap/vectors";
 import type { OrientationListener, OrientationService } from "../services/orientation";
 
 const FRAME_MS = 15;

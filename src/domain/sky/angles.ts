@@ -1,7 +1,7 @@
 /** One degree in radians. Angles are radians inside this folder and degrees at its edge. */
 export const DEGREE = Math.PI / 180;
 export const ARCSECOND = DEGREE / 3600;
-export const TURN = 2 * Math.PI;
+const TURN = 2 * Math.PI;
 
 /** The same direction, within half a turn of zero. */
 export function signedAngle(radians: number): number {

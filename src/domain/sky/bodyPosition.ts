@@ -1,5 +1,5 @@
 import type { Place } from "../place";
-import { circleDegrees, DEGREE } from "./angles";
+import { DEGREE } from "./angles";
 import { earthAttitude, observerOffset } from "./earth";
 import { precess, toHorizon } from "./horizon";
 import { MOON } from "./moon";
@@ -7,12 +7,9 @@ import { planetVector, type Planet } from "./planets";
 import { sumSeries } from "./series";
 import { SUN } from "./sun";
 import { dynamicalDays } from "./time";
-import { fromSpherical, subtract, type Vector } from "./vectors";
+import { fromSpherical, positionOf, subtract, type SkyPosition, type Vector } from "./vectors";
 
 export type Body = "sun" | "moon" | Planet;
-
-/** Degrees. Azimuth runs from north through east. */
-export type SkyPosition = { azimuth: number; altitude: number };
 
 function eclipticVector(body: Body, time: number): Vector {
 	const days = dynamicalDays(time);
@@ -25,9 +22,5 @@ function eclipticVector(body: Body, time: number): Vector {
 export function bodyPosition(body: Body, place: Place, time: number): SkyPosition {
 	const fromCentre = toHorizon(eclipticVector(body, time), place, earthAttitude(time));
 	const observer = observerOffset(place.latitude * DEGREE);
-	const [east, north, up] = subtract(fromCentre, [0, observer.north, observer.up]);
-	return {
-		azimuth: circleDegrees(Math.atan2(east, north)),
-		altitude: Math.atan2(up, Math.hypot(east, north)) / DEGREE,
-	};
+	return positionOf(subtract(fromCentre, [0, observer.north, observer.up]));
 }

@@ -1,5 +1,5 @@
 export { almanac, sunCountdown, type Almanac } from "./almanac";
-export { bodyPosition, type Body, type SkyPosition } from "./bodyPosition";
+export { bodyPosition, type Body } from "./bodyPosition";
 export type { Crossings } from "./crossings";
 export { darkHours, type DarkHours, type NoDarkReason } from "./darkHours";
 export { allDay, dayLength, eventsInOrder, sunCurve, type CurvePoint, type SkyEvent } from "./daylight";
@@ -22,4 +22,4 @@ export { ALTITUDES, skyDay, type SkyDay } from "./skyDay";
 export { middleOf, totalLength, type Span } from "./spans";
 export { SKY_YEARS } from "./time";
 export { isFarFromZone, standardOffset } from "./timeZone";
-export type { Matrix, Vector } from "./vectors";
+export type { Matrix, SkyPosition, Vector } from "./vectors";

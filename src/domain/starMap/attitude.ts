@@ -1,7 +1,7 @@
 import type { SkyPosition, Vector } from "../sky";
 import { DEGREE } from "../sky/angles";
+import { positionOf } from "../sky/vectors";
 import { about, product, rotate, type Rotation } from "./rotation";
-import { positionOf } from "./vectors";
 
 /** Takes the screen's axes (right, up, towards the viewer) to (east, north, up). */
 export type Attitude = Rotation;

@@ -1,10 +1,10 @@
 import { inLanguage, LANGUAGES, type Language } from "../language";
 import { sortBy } from "../lists";
 import { PLANETS, type Body } from "../sky";
+import { equatorial, middleOf, separation } from "../sky/vectors";
 import { spellOut } from "./designation";
 import type { Figure, Named, Star } from "./skyObject";
 import type { Names, StarData } from "./starData";
-import { equatorial, middleOf, separation } from "./vectors";
 
 /** Everything on the map, named in one language. Stars and constellations come brightest first. */
 export type Catalogue = {

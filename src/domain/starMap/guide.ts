@@ -1,8 +1,8 @@
 import { clamp } from "../numbers";
 import { DEGREE, signedAngle } from "../sky/angles";
 import type { SkyPosition } from "../sky";
+import { positionOf, separation, towards } from "../sky/vectors";
 import { bearingOn, boxAround, isOnMap, mayShow, overlap, project, type Box, type Lens } from "./lens";
-import { positionOf, separation, towards } from "./vectors";
 
 const WAYS = ["right", "down", "left", "up"] as const;
 export type Way = (typeof WAYS)[number];

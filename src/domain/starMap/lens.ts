@@ -1,8 +1,8 @@
 import type { Matrix, Vector } from "../sky";
 import { DEGREE } from "../sky/angles";
+import { addScaled, dot, transform, unit } from "../sky/vectors";
 import type { Attitude } from "./attitude";
 import { rotate } from "./rotation";
-import { addScaled, dot, transform, unit } from "./vectors";
 
 /** Points from the map's top left corner. */
 export type Point = { x: number; y: number };

@@ -1,10 +1,9 @@
 import { eventsInOrder, skyDay } from "../sky";
 import { circleDegrees, DEGREE } from "../sky/angles";
 import { DAY } from "../sky/time";
-import { turnAboutX } from "../sky/vectors";
+import { transform, turnAboutX } from "../sky/vectors";
 import { positionIn, type Sky } from "./skyNow";
 import type { SkyObject } from "./skyObject";
-import { transform } from "./vectors";
 
 /** Whether an object is up, and when that next changes. There is no `time` if it does not within a day. */
 export type NextCrossing = { up: boolean; time?: number };

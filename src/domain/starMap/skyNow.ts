@@ -1,8 +1,8 @@
 import type { Place } from "../place";
 import { bodyPosition, horizonMatrix, moonPhase, type Matrix, type SkyPosition } from "../sky";
+import { positionOf, towards, transform, transpose } from "../sky/vectors";
 import type { Catalogue } from "./catalogue";
 import type { SkyObject, SolarBody } from "./skyObject";
-import { positionOf, towards, transform, transpose } from "./vectors";
 
 export type Light = "day" | "twilight" | "night";
 

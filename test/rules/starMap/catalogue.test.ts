@@ -3,10 +3,10 @@ import fc from "fast-check";
 import { loadCatalogue, loadStarData } from "../../../src/content/stars";
 import { LANGUAGES } from "../../../src/domain/language";
 import { DEGREE } from "../../../src/domain/sky/angles";
+import { separation, towards } from "../../../src/domain/sky/vectors";
 import { nextCrossing } from "../../../src/domain/starMap/nextCrossing";
 import { searchSky } from "../../../src/domain/starMap/searchSky";
 import { objectsOf, positionIn } from "../../../src/domain/starMap/skyNow";
-import { separation, towards } from "../../../src/domain/starMap/vectors";
 import { bodyOf, observerOf, places, referencePosition, times } from "../sky/reference";
 import { CAMP, named, skyOn, WINTER } from "./fixtures";
 

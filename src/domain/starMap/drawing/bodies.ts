@@ -1,9 +1,9 @@
 import type { Body } from "../../sky";
 import { DEGREE } from "../../sky/angles";
+import { addScaled, unit } from "../../sky/vectors";
 import { axesAt, mayShow, project, type Lens } from "../lens";
 import type { Sky } from "../skyNow";
 import type { SolarBody } from "../skyObject";
-import { addScaled, unit } from "../vectors";
 import type { Disc } from "./ground";
 import { polygon } from "./paths";
 import { radiusOf } from "./sizes";

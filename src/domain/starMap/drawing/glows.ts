@@ -1,8 +1,8 @@
 import type { Vector } from "../../sky";
 import { DEGREE } from "../../sky/angles";
+import { addScaled, dot, equatorial } from "../../sky/vectors";
 import { mayShow, project, type Lens } from "../lens";
 import type { Sky } from "../skyNow";
-import { addScaled, dot, equatorial } from "../vectors";
 import type { Disc } from "./ground";
 import { radiusOf } from "./sizes";
 

@@ -1,9 +1,9 @@
 import type { Vector } from "../../sky";
+import { dot, towards, transform } from "../../sky/vectors";
 import { COMPASS_POINTS, type CompassPoint } from "../compassPoints";
 import { boxAround, isOnMap, overlap, project, type Box, type Lens } from "../lens";
 import type { Sky } from "../skyNow";
 import { isFigure, type SkyObject } from "../skyObject";
-import { dot, towards, transform } from "../vectors";
 import type { Disc } from "./ground";
 import { measureLabel, type LabelStyle } from "./labelType";
 import { radiusOf } from "./sizes";

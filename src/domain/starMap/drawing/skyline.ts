@@ -1,6 +1,6 @@
 import type { Vector } from "../../sky";
+import { middleOf, separation, towards } from "../../sky/vectors";
 import { mayShow, project, type Lens } from "../lens";
-import { middleOf, separation, towards } from "../vectors";
 import { polygon } from "./paths";
 
 type Shape = { corners: Vector[]; middle: Vector; spread: number };
