@@ -1,3 +1,4 @@
+import { distance } from "fastest-levenshtein";
 import { fold } from "./search";
 
 /** Stands for every negation, since "not breathing" and "trouble breathing" are different emergencies. */
@@ -31,4 +32,13 @@ export function termsOf(text: string): string[] {
 		.split(" ")
 		.filter((word) => word && !SMALL_WORDS.has(word))
 		.map((word) => (NEGATIONS.has(word) ? NOT : stem(word)));
+}
+
+/** A shorter word is one slip away from too many others. */
+export const SHORTEST_MISSPELLING = 5;
+
+/** Whether two terms differ by no more slips than a word of `length` letters is forgiven. */
+export function isNear(term: string, other: string, length: number): boolean {
+	const slips = length < 8 ? 1 : 2;
+	return Math.abs(term.length - other.length) <= slips && distance(term, other) <= slips;
 }

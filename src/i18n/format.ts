@@ -1,4 +1,4 @@
-import { startOf, yearOf, type Day } from "../domain/calendar";
+import { dayOfMonth, startOf, yearOf, type Day } from "../domain/calendar";
 import type { Place } from "../domain/place";
 
 const DAY_STYLES = {
@@ -60,7 +60,7 @@ export function createFormat({ tag, today, uses24hourClock }: Conventions): Form
 			const last = format.day(to, yearOf(from) === yearOf(to) ? "short" : "dated");
 			if (from === to) return last;
 			// Hermes has no formatRange. In one month, the range takes the place of the day's number.
-			if (from.slice(0, 7) === to.slice(0, 7)) return last.replace(/\b\d\d?\b/, `${Number(from.slice(8))} – $&`);
+			if (from.slice(0, 7) === to.slice(0, 7)) return last.replace(/\b\d\d?\b/, `${dayOfMonth(from)} – $&`);
 			return `${moment(startOf(from), DAY_STYLES[yearOf(from) === yearOf(to) ? "short" : "dated"])} – ${last}`;
 		},
 		time: (time, options = { hour: "numeric", minute: "2-digit" }) =>

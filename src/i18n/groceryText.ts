@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-import { shiftDay } from "../domain/calendar";
 import { manualAmounts, type GroceryLine } from "../domain/grocery/lines";
 import { groupBy } from "../domain/lists";
 import { nameKey } from "../domain/meals/names";
@@ -8,6 +7,7 @@ import type { Amount } from "../domain/quantities/units";
 import type { Trip } from "../domain/records/trip";
 import { amountText } from "./amountText";
 import type { Locale } from "./locale";
+import { cellText } from "./mealText";
 
 type Conventions = Pick<Locale, "format" | "units">;
 
@@ -55,7 +55,7 @@ export type Share = { title: string; when?: string; amount: string };
 export function sharesOf(t: TFunction, locale: Conventions, trip: Trip, { uses, state }: GroceryLine): Share[] {
 	const shares = uses.map(({ meal, amounts }) => ({
 		title: meal.title,
-		when: `${locale.format.day(shiftDay(trip.arrivalDate, meal.dayIndex), "medium")} · ${t(`meals.slots.${meal.slot}`)}`,
+		when: cellText(t, locale.format, trip, meal),
 		amount: totalText(t, locale, amounts),
 	}));
 	if (!state?.manual) return shares;

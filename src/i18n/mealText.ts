@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import { shiftDay } from "../domain/calendar";
-import { mealsByDay } from "../domain/meals/grid";
+import { mealsByDay, type Cell } from "../domain/meals/grid";
 import type { Meal } from "../domain/records/meal";
 import type { Trip } from "../domain/records/trip";
 import type { Format } from "./format";
@@ -12,4 +12,9 @@ export function mealPlanText(t: TFunction, format: Format, trip: Trip, meals: re
 		return [format.day(shiftDay(trip.arrivalDate, dayIndex), "long"), ...lines].join("\n");
 	});
 	return [t("meals.shareTitle", { name: trip.name }), ...days].join("\n\n");
+}
+
+/** When a meal is eaten, such as "Fri, Jul 9 · Dinner". */
+export function cellText(t: TFunction, format: Format, trip: Trip, { dayIndex, slot }: Cell): string {
+	return `${format.day(shiftDay(trip.arrivalDate, dayIndex), "medium")} · ${t(`meals.slots.${slot}`)}`;
 }

@@ -4,6 +4,7 @@ import { placeOf } from "../domain/place";
 import type { Trip } from "../domain/records/trip";
 import { phaseOn, tripDays, tripNights, type TripDates } from "../domain/trips/status";
 import type { Format } from "./format";
+import { mapText } from "./placeText";
 
 /** "In 12 days", "Day 2 of 7", "Ended" or "Completed". */
 export function phaseText(t: TFunction, trip: Trip, today: Day): string {
@@ -28,8 +29,7 @@ export function planText(t: TFunction, format: Format, trip: Trip): string {
 		t("trips.plan.title", { name: trip.name }),
 		trip.campground && t("trips.plan.where", { campground: trip.campground }),
 		trip.siteNumber && t("trips.plan.site", { site: trip.siteNumber }),
-		// Signed decimals with a point are what every map app accepts.
-		place && t("trips.plan.coordinates", { place: `${place.latitude.toFixed(5)}, ${place.longitude.toFixed(5)}` }),
+		place && t("trips.plan.coordinates", { place: mapText(place) }),
 		t("trips.plan.arrival", { date: format.day(trip.arrivalDate, "full") }),
 		t("trips.plan.return", { date: format.day(trip.departureDate, "full") }),
 		t("trips.plan.overdue"),

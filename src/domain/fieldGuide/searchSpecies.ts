@@ -1,5 +1,4 @@
-import { distance } from "fastest-levenshtein";
-import { NOT, termsOf } from "../terms";
+import { isNear, NOT, SHORTEST_MISSPELLING, termsOf } from "../terms";
 import { inLanguage, type Language } from "../language";
 import { sortBy } from "../lists";
 import { fold } from "../search";
@@ -13,7 +12,6 @@ export type Match = { species: Species; otherName?: string };
 export type Found = { matches: Match[]; basis: "everything" | "name" | "description" | "misspelling" };
 
 const SCORE = { wholeWords: 4, readersLanguage: 2, shown: 1.5, wholeName: 1 };
-const SHORTEST_MISSPELLING = 5;
 
 /** A small word, such as "the" or "de", has no `term`. */
 type Word = { typed: string; term?: string };
@@ -33,9 +31,7 @@ const has = ({ terms }: Pick<Name, "terms">, { term = "" }: Word): boolean => te
 const starts = ({ tails }: Name, typed: string): boolean => tails.some((tail) => tail.startsWith(typed));
 
 function resembles({ terms }: Name, { typed, term = typed }: Word): boolean {
-	const slips = typed.length < 8 ? 1 : 2;
-	const isNear = (other: string) => Math.abs(other.length - term.length) <= slips && distance(other, term) <= slips;
-	return typed.length >= SHORTEST_MISSPELLING && terms.some(isNear);
+	return typed.length >= SHORTEST_MISSPELLING && terms.some((other) => isNear(term, other, typed.length));
 }
 
 function rank(all: readonly Species[], folded: string, language: Language, forgiving: boolean): Match[] {

@@ -1,13 +1,11 @@
-import { distance } from "fastest-levenshtein";
 import { inLanguage, LANGUAGES, type Language } from "../language";
 import { memoized } from "../memoized";
 import { fold } from "../search";
-import { NOT, termsOf } from "../terms";
+import { isNear, NOT, SHORTEST_MISSPELLING, termsOf } from "../terms";
 import type { Topic } from "./topic";
 
 const WEIGHT = { title: 10, keyword: 8, partOfKeyword: 5, text: 1.5, wholePhrase: 6 };
 const SHARE = { otherLanguage: 0.7, unfinished: 0.6, misspelt: 0.5, leastOfBest: 0.3 };
-const SHORTEST_MISSPELLING = 5;
 const LONGEST_QUERY = 200;
 
 type Phrase = { terms: string[]; weight: number };
@@ -50,11 +48,6 @@ function bestName({ names }: Entry, matches: (name: string) => boolean): number 
 	return best;
 }
 
-function isMisspelling(term: string, name: string): boolean {
-	const slips = name.length < 8 ? 1 : 2;
-	return Math.abs(term.length - name.length) <= slips && distance(term, name) <= slips;
-}
-
 /** One term's score for each entry. Only a term that matches nothing as typed is taken for a misspelling. */
 function scoreTerm(entries: Entry[], term: string, isUnfinished: boolean): number[] {
 	const scores = entries.map((entry) =>
@@ -65,7 +58,7 @@ function scoreTerm(entries: Entry[], term: string, isUnfinished: boolean): numbe
 		),
 	);
 	if (term.length < SHORTEST_MISSPELLING || scores.some(Boolean)) return scores;
-	return entries.map((entry) => SHARE.misspelt * bestName(entry, (name) => isMisspelling(term, name)));
+	return entries.map((entry) => SHARE.misspelt * bestName(entry, (name) => isNear(term, name, name.length)));
 }
 
 function scorePhrase({ phrases }: Entry, asked: Set<string>): number {

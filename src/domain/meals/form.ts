@@ -1,27 +1,19 @@
 import * as v from "valibot";
 import { readQuantity } from "../quantities/quantity";
 import { readIngredient, type TypedIngredient } from "../quantities/readIngredient";
+import { readWith, valuesOrMessage } from "../records/fields";
 import { ingredientSchema, mealSchema, type IngredientValues } from "../records/meal";
 import { tidy } from "../text";
 import { isBlank, settled } from "./rows";
 
-const typedQuantity = v.pipe(
-	v.string(),
-	v.rawTransform<string, number | undefined>(({ dataset, addIssue, NEVER }) => {
-		const quantity = tidy(dataset.value) ? readQuantity(dataset.value) : undefined;
-		if (typeof quantity !== "string") return quantity;
-		addIssue({ message: quantity });
-		return NEVER;
-	}),
-);
+const typedQuantity = readWith<number | undefined>((typed) => (tidy(typed) ? readQuantity(typed) : undefined));
 
 const { name, unit } = ingredientSchema.entries;
 const typedIngredientSchema = v.object({ name, quantity: typedQuantity, unit });
 
 /** Reads one typed line, such as "Ice 2 kg". Gives its values, or a rule's message. */
 export function readLine(text: string): IngredientValues | string {
-	const result = v.safeParse(typedIngredientSchema, readIngredient(text));
-	return result.success ? result.output : result.issues[0].message;
+	return valuesOrMessage(typedIngredientSchema, readIngredient(text));
 }
 
 /** A blank row keeps its place until the others are checked, so that each error lands on its own row. */

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { MAX_LABEL } from "../records/checklist";
+import { valuesOrMessage } from "../records/fields";
 import { tidy } from "../text";
 import { itemFormSchema, type ItemDraft } from "./forms";
 
@@ -46,6 +47,5 @@ const partsSchema = v.pick(itemFormSchema, ["label", "quantity"]);
 export function readItem(typed: string): Pick<ItemDraft, "label" | "quantity"> | string {
 	const text = tidy(typed);
 	const parts = text.length > LONGEST_LINE ? undefined : (inBrackets(text) ?? inFront(text) ?? behind(text));
-	const read = v.safeParse(partsSchema, parts ?? { label: text, quantity: "1" });
-	return read.success ? read.output : read.issues[0].message;
+	return valuesOrMessage(partsSchema, parts ?? { label: text, quantity: "1" });
 }

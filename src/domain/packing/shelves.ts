@@ -1,18 +1,13 @@
 import { sortBy } from "../lists";
 import type { Checklist } from "../records/checklist";
 import type { Trip } from "../records/trip";
-import type { Phase } from "../trips/status";
+import { openTrips, type Phase } from "../trips/status";
 import { nameKey } from "./names";
 
 /** The lists that belong to no trip, by name. */
 export function templatesIn(lists: readonly Checklist[]): Checklist[] {
 	const templates = lists.filter((list) => list.tripId === undefined);
 	return sortBy(templates, (list) => nameKey(list.name));
-}
-
-/** The trips that may still need packing for, the most pressing first. */
-export function openTrips({ atCamp, upcoming, ended }: Record<Phase, Trip[]>): Trip[] {
-	return [...atCamp, ...upcoming, ...ended];
 }
 
 export function listIdsOf(trips: readonly Trip[]): string[] {

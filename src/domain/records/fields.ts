@@ -30,6 +30,25 @@ export function blankAsAbsent(schema: v.GenericSchema<string>): v.GenericSchema<
 	);
 }
 
+/** For a form field whose reader gives a value, or a rule's message. */
+export function readWith<T>(read: (typed: string) => T | string): v.GenericSchema<string, T> {
+	return v.pipe(
+		v.string(),
+		v.rawTransform<string, T>(({ dataset, addIssue, NEVER }) => {
+			const value = read(dataset.value);
+			if (typeof value !== "string") return value;
+			addIssue({ message: value });
+			return NEVER;
+		}),
+	);
+}
+
+/** The schema's output, or the message of the first rule that the input breaks. */
+export function valuesOrMessage<T extends object>(schema: v.GenericSchema<unknown, T>, input: unknown): T | string {
+	const result = v.safeParse(schema, input);
+	return result.success ? result.output : result.issues[0].message;
+}
+
 export function wholeNumber(min: number, max = Number.MAX_SAFE_INTEGER): v.GenericSchema<number> {
 	return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
@@ -50,12 +69,4 @@ export const longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
 export const identity = { id, updatedAt: timestamp };
 
 /** A form's coordinates field: blank, or a place. */
-export const typedPlace = v.pipe(
-	v.string(),
-	v.rawTransform<string, Place | undefined>(({ dataset, addIssue, NEVER }) => {
-		const place = dataset.value.trim() ? parseCoordinates(dataset.value) : undefined;
-		if (typeof place !== "string") return place;
-		addIssue({ message: place });
-		return NEVER;
-	}),
-);
+export const typedPlace = readWith<Place | undefined>((typed) => (typed.trim() ? parseCoordinates(typed) : undefined));

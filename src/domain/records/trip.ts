@@ -21,3 +21,8 @@ export const tripSchema = v.object({
 	createdAt: timestamp,
 });
 export type Trip = v.InferOutput<typeof tripSchema>;
+
+/** What to call the place of a trip, whose campground may be blank. */
+export function campName({ campground, name }: Trip): string {
+	return campground || name;
+}

@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { placeOf, type Place } from "../place";
 import { typedPlace } from "../records/fields";
 import type { Trip } from "../records/trip";
-import type { Phase } from "../trips/status";
+import { openTrips, type Phase } from "../trips/status";
 
 /** A manual choice has no place while the camper is still typing it. */
 export type PlaceChoice = { source: "gps" } | { source: "trip"; tripId: string } | { source: "manual"; place?: Place };
@@ -15,6 +15,6 @@ export const placeFormSchema = v.object({
 });
 
 /** The trips that have coordinates, likeliest first: under way, then to come, then past. */
-export function tripsWithPlaces({ atCamp, upcoming, ended, completed }: Record<Phase, Trip[]>): Trip[] {
-	return [...atCamp, ...upcoming, ...ended, ...completed].filter(placeOf);
+export function tripsWithPlaces(phases: Record<Phase, Trip[]>): Trip[] {
+	return [...openTrips(phases), ...phases.completed].filter(placeOf);
 }

@@ -1,4 +1,5 @@
 import type { Plan } from "../records/change";
+import { campName } from "../records/trip";
 import { statusOn } from "./status";
 
 /** Completes a trip that has begun. It ends with one notebook entry: a new one, or its earlier one rated anew. */
@@ -9,7 +10,7 @@ export function completeTrip(tripId: string, rating: number): Plan {
 		const entry = records.all("entries").find((each) => each.tripId === tripId) ?? {
 			id: newId(),
 			tripId,
-			siteName: trip.campground || trip.name,
+			siteName: campName(trip),
 			date: trip.arrivalDate,
 			latitude: trip.latitude,
 			longitude: trip.longitude,

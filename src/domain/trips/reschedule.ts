@@ -1,7 +1,8 @@
 import { daysBetween } from "../calendar";
 import { sortBy } from "../lists";
+import { cellNumber } from "../meals/grid";
 import type { Change, Records } from "../records/change";
-import { SLOTS, type Meal } from "../records/meal";
+import type { Meal } from "../records/meal";
 import type { Trip } from "../records/trip";
 import { tripDays, type TripDates } from "./status";
 
@@ -21,7 +22,7 @@ export function rescheduleMeals(
 		moved: shift === 0 ? [] : meals.filter(stays).map((meal) => ({ ...meal, dayIndex: meal.dayIndex + shift })),
 		dropped: sortBy(
 			meals.filter((meal) => !stays(meal)),
-			(meal) => meal.dayIndex * SLOTS.length + SLOTS.indexOf(meal.slot),
+			cellNumber,
 		),
 	};
 }

@@ -1,10 +1,11 @@
+import { yearOf } from "../calendar";
 import type { Trip } from "../records/trip";
 import { searchBy } from "../search";
 import type { Phase } from "./status";
 
 export type TripSection = { key: "active" | "upcoming" | "completed"; data: readonly Trip[] };
 
-const search = searchBy<Trip>((trip) => `${trip.name} ${trip.campground} ${trip.arrivalDate.slice(0, 4)}`);
+const search = searchBy<Trip>((trip) => `${trip.name} ${trip.campground} ${yearOf(trip.arrivalDate)}`);
 
 /** The Trips list. Ended trips stay at the top of Active until they are marked completed. */
 export function tripSections(

@@ -50,3 +50,8 @@ export function overlapping(trips: readonly Trip[], dates: TripDates): Trip[] {
 		a.departureDate <= b.arrivalDate && a.arrivalDate < b.arrivalDate && a.departureDate < b.departureDate;
 	return trips.filter((trip) => !before(trip, dates) && !before(dates, trip));
 }
+
+/** The trips that are not completed, the most pressing first. */
+export function openTrips({ atCamp, upcoming, ended }: Record<Phase, Trip[]>): Trip[] {
+	return [...atCamp, ...upcoming, ...ended];
+}

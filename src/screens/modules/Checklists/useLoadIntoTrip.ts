@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { Action } from "../../../components/ActionRow";
 import { useDialogs } from "../../../components/overlays/useDialogs";
 import { useRootNavigation } from "../../../components/useRootNavigation";
-import { openTrips } from "../../../domain/packing/shelves";
+import { openTrips } from "../../../domain/trips/status";
 import { useFormat } from "../../../i18n/locale";
 import { useAppSelector } from "../../../store/hooks";
 import { selectTripsByPhase } from "../../../store/selectors";

@@ -6,6 +6,7 @@ import { entryFormSchema, type EntryFormInput, type EntryValues, type Picture } 
 import { placeOf } from "../../../domain/place";
 import type { NotebookEntry } from "../../../domain/records/notebook";
 import { useFormat } from "../../../i18n/locale";
+import { placeFieldText } from "../../../i18n/placeText";
 import { useToday } from "../../../store/hooks";
 import type { DraftKeeper } from "../../../store/notebook/draft";
 
@@ -23,7 +24,7 @@ export function useEntryForm(entry: NotebookEntry | undefined, photos: Picture[]
 		defaultValues: drafted ?? {
 			siteName: entry?.siteName ?? "",
 			date: entry?.date ?? today,
-			place: place ? format.place(place, 6) : "",
+			place: placeFieldText(format, place),
 			rating: entry?.rating ?? 0,
 			notes: entry?.notes ?? "",
 			wantReturn: entry?.wantReturn ?? false,

@@ -6,7 +6,6 @@ import { addedText } from "../../../components/checklists/addedText";
 import { useLeaveGuard } from "../../../components/forms/useLeaveGuard";
 import { useDialogs } from "../../../components/overlays/useDialogs";
 import { useServices } from "../../../components/providers/useServices";
-import { shiftDay } from "../../../domain/calendar";
 import { placeOf } from "../../../domain/place";
 import type { Trip } from "../../../domain/records/trip";
 import { deleteTrip } from "../../../domain/trips/delete";
@@ -15,6 +14,8 @@ import { rescheduleChange } from "../../../domain/trips/reschedule";
 import { saveTrip } from "../../../domain/trips/save";
 import type { Format } from "../../../i18n/format";
 import { useFormat } from "../../../i18n/locale";
+import { cellText } from "../../../i18n/mealText";
+import { placeFieldText } from "../../../i18n/placeText";
 import { commit, query } from "../../../store/commit";
 import { useAppDispatch, useRecord } from "../../../store/hooks";
 import { noticeShown } from "../../../store/notice";
@@ -32,7 +33,7 @@ function startingValues(trip: Trip | undefined, repeated: Trip | undefined, form
 		name: source?.name ?? "",
 		campground: source?.campground ?? "",
 		siteNumber: source?.siteNumber ?? "",
-		place: place ? format.place(place, 6) : "",
+		place: placeFieldText(format, place),
 		notes: source?.notes ?? "",
 		arrivalDate: trip?.arrivalDate ?? "",
 		departureDate: trip?.departureDate ?? "",
@@ -62,9 +63,7 @@ export function useTripEditor({ navigation, route: { params } }: ScreenProps<"Tr
 		return dialogs.confirm({
 			title: t("tripEditor.dropTitle", { count: meals.length }),
 			message: t("tripEditor.dropMessage"),
-			lines: meals.map(({ dayIndex, slot, title }) =>
-				[format.day(shiftDay(before.arrivalDate, dayIndex), "medium"), t(`meals.slots.${slot}`), title].join(" · "),
-			),
+			lines: meals.map((meal) => `${cellText(t, format, before, meal)} · ${meal.title}`),
 			confirm: t("tripEditor.dropConfirm"),
 			destructive: true,
 		});

@@ -8,6 +8,7 @@ import { useLocator } from "../../../../components/location/useLocator";
 import { useServices } from "../../../../components/providers/useServices";
 import { useShareText } from "../../../../components/useShareText";
 import { useFormat } from "../../../../i18n/locale";
+import { mapText } from "../../../../i18n/placeText";
 import type { Fix } from "../../../../services/location";
 import { layout, space } from "../../../../theme";
 import FixPanel from "./FixPanel";
@@ -27,11 +28,10 @@ export default function PositionCard(): ReactNode {
 	const { status, fix, locate } = useLocator();
 	if (status === "idle") return <Button icon="locate" label={t("firstAid.call.locate")} onPress={locate} />;
 
-	// Signs and decimal points in every language, since that is what a map's search box reads.
-	const send = ({ latitude, longitude, time }: Fix): Promise<unknown> =>
+	const send = ({ time, ...place }: Fix): Promise<unknown> =>
 		share(
 			t("firstAid.call.message", {
-				place: `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`,
+				place: mapText(place),
 				time: format.time(time, { month: "short", day: "numeric", hour: "numeric", minute: "2-digit" }),
 			}),
 		);

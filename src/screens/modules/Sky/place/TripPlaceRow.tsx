@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { Trip } from "../../../../domain/records/trip";
+import { campName, type Trip } from "../../../../domain/records/trip";
 import type { PlaceChoice } from "../../../../domain/sky/placeChoice";
 import { useFormat } from "../../../../i18n/locale";
 import PlaceRow from "./PlaceRow";
@@ -11,7 +11,7 @@ export default function TripPlaceRow({ trip, chosen, onChoose }: Props): ReactNo
 	return (
 		<PlaceRow
 			icon="bonfire-outline"
-			label={trip.campground || trip.name}
+			label={campName(trip)}
 			detail={trip.campground ? `${dates} · ${trip.name}` : dates}
 			chosen={chosen}
 			onPress={() => onChoose({ source: "trip", tripId: trip.id })}

@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../../../components/useNow";
 import { placeOf, type Place } from "../../../../domain/place";
-import type { Trip } from "../../../../domain/records/trip";
+import { campName, type Trip } from "../../../../domain/records/trip";
 import type { PlaceChoice } from "../../../../domain/sky/placeChoice";
 import { ageText } from "../../../../i18n/ageText";
 import { useFormat } from "../../../../i18n/locale";
@@ -47,7 +47,7 @@ export function useSkyPlace(tripId?: string): SkyPlace {
 	const place = useMemo(() => placeOf({ latitude, longitude }), [latitude, longitude]);
 
 	const describe = (): string => {
-		if (trip) return trip.campground || trip.name;
+		if (trip) return campName(trip);
 		if (!place) return t(`sky.place.${searching ? "searching" : gps.status === "denied" ? "denied" : "none"}`);
 		if (choice.source === "manual" || !gps.fix) return format.place(place, 2);
 		return t(gps.status === "found" ? "sky.place.gps" : "sky.place.lastKnown", { age: ageText(t, gps.fix.time, now) });

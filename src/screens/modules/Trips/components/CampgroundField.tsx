@@ -10,6 +10,7 @@ import Tap from "../../../../components/Tap";
 import { fold } from "../../../../domain/search";
 import { pastStays, type Stay } from "../../../../domain/trips/pastStays";
 import { useFormat } from "../../../../i18n/locale";
+import { placeFieldText } from "../../../../i18n/placeText";
 import { useAll, useToday } from "../../../../store/hooks";
 import { layout, space } from "../../../../theme";
 import type { TripForm } from "../useTripEditor";
@@ -33,7 +34,7 @@ export default function CampgroundField({ form, tripId }: Props): ReactNode {
 		field.onChange(campground);
 		setSettled(campground);
 		fillIfBlank("siteNumber", siteNumber);
-		fillIfBlank("place", place && format.place(place, 6));
+		fillIfBlank("place", placeFieldText(format, place));
 	};
 
 	const lastStay = ({ rating, siteNumber: site, date }: Stay): ReactNode => {
