@@ -1,9 +1,10 @@
-import { useId, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 import type { Scenery } from "../../theme";
 import { fir } from "./shapes";
 import StarField from "./StarField";
+import { useSvgId } from "./useSvgId";
 
 type Props = {
 	scenery: Scenery;
@@ -44,7 +45,7 @@ const NEAR_FIRS = firs([
 
 /** The app's landscape: a tent under the sun or the moon. It fills its parent, keeping to the bottom edge. */
 export default function CampScene({ scenery, viewBox = "0 0 1200 300" }: Props): ReactNode {
-	const id = useId().replace(/\W/g, "");
+	const id = useSvgId();
 	const [far, middle, near, ground] = scenery.ridges;
 	return (
 		<View aria-hidden style={StyleSheet.absoluteFill}>

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import Button from "../../../../components/Button";
 import EmptyState from "../../../../components/EmptyState";
 import { listProps } from "../../../../components/frame/listProps";
+import { ROOM_TO_PIN } from "../../../../components/TickProgress";
 import { listRows, type ListRow } from "../../../../domain/packing/categories";
 import { stillTicked } from "../../../../domain/packing/ticks";
 import { useAppSelector } from "../../../../store/hooks";
@@ -16,9 +17,6 @@ import CategoryHeading from "./CategoryHeading";
 import HidePackedButton from "./HidePackedButton";
 import ItemRow from "./ItemRow";
 import ProgressHeader from "./ProgressHeader";
-
-/** On a lower screen, such as a phone on its side, the progress scrolls away to leave room for the rows. */
-const ROOM_TO_PIN = 500;
 
 export type ItemListHandle = { reveal(itemId: string): void };
 

@@ -4,7 +4,7 @@ import type { Action } from "../../../../components/ActionRow";
 import { useSourcePicker } from "../../../../components/checklists/useSourcePicker";
 import Header from "../../../../components/frame/Header";
 import Screen from "../../../../components/frame/Screen";
-import IconButton from "../../../../components/IconButton";
+import MoreButton from "../../../../components/MoreButton";
 import { useDialogs } from "../../../../components/overlays/useDialogs";
 import type { ListSource, ListTarget } from "../../../../domain/packing/addItems";
 import type { Checklist } from "../../../../domain/records/checklist";
@@ -51,9 +51,7 @@ export default function ListPage({ title, list, target }: Props): ReactNode {
 		const using = items?.length ? [reset, saveAsTemplate, ...ways, share] : ways;
 		return dialogs.menu(title, [...using, ...("listId" in target ? [duplicate, rename] : []), remove]);
 	};
-	const more = list && (
-		<IconButton icon="ellipsis-horizontal" tone="accent" label={t("common.more")} onPress={() => openMenu(list)} />
-	);
+	const more = list && <MoreButton onPress={() => openMenu(list)} />;
 
 	return (
 		<Screen

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "../../../../components/AppText";
+import { useNow } from "../../../../components/useNow";
 import { ageText } from "../../../../i18n/ageText";
 import { useFormat } from "../../../../i18n/locale";
 import type { Fix } from "../../../../services/location";
@@ -8,17 +9,11 @@ import ReadOutRow from "./ReadOutRow";
 
 type Props = { fix: Fix; /** False for a last known position. */ fresh: boolean };
 
-const AGE_REFRESH_MS = 20_000;
-
 /** A position in words that survive a bad line ("west", not a minus sign), and its age. */
 export default function FixPanel({ fix: { latitude, longitude, time }, fresh }: Props): ReactNode {
 	const { t } = useTranslation();
 	const format = useFormat();
-	const [now, setNow] = useState(Date.now);
-	useEffect(() => {
-		const timer = setInterval(() => setNow(Date.now()), AGE_REFRESH_MS);
-		return () => clearInterval(timer);
-	}, []);
+	const now = useNow();
 
 	const angle = (degrees: number, side: "north" | "south" | "east" | "west"): string => {
 		const size = format.number(Math.abs(degrees), { minimumFractionDigits: 4, maximumFractionDigits: 4 });

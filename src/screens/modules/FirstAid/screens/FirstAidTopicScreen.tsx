@@ -6,12 +6,12 @@ import EmptyState from "../../../../components/EmptyState";
 import Header from "../../../../components/frame/Header";
 import Screen from "../../../../components/frame/Screen";
 import ScrollPage from "../../../../components/frame/ScrollPage";
+import KeepAwake from "../../../../components/KeepAwake";
 import { findTopic } from "../../../../content/firstAid";
 import { isUrgent } from "../../../../domain/firstAid/topic";
 import { space, themedStyles } from "../../../../theme";
 import type { ScreenProps } from "../../../../types/navigation";
 import CallButton from "../components/CallButton";
-import KeepAwake from "../components/KeepAwake";
 import TopicPage from "../components/TopicPage";
 
 export default function FirstAidTopicScreen({ navigation, route }: ScreenProps<"FirstAidTopic">): ReactNode {

@@ -9,7 +9,7 @@ import AddField from "../../../../components/forms/AddField";
 import Header from "../../../../components/frame/Header";
 import { listProps } from "../../../../components/frame/listProps";
 import Screen from "../../../../components/frame/Screen";
-import IconButton from "../../../../components/IconButton";
+import MoreButton from "../../../../components/MoreButton";
 import { useDialogs } from "../../../../components/overlays/useDialogs";
 import TickProgress, { ROOM_TO_PIN } from "../../../../components/TickProgress";
 import { useGroceryLines } from "../../../../components/trip/useGroceryLines";
@@ -52,9 +52,7 @@ export default function GroceryScreen({ trip }: TripTabProps): ReactNode {
 				onPress: actions.reset,
 			},
 		]);
-	const menu = total > 0 && (
-		<IconButton icon="ellipsis-horizontal" tone="accent" label={t("common.more")} onPress={showMenu} />
-	);
+	const menu = total > 0 && <MoreButton onPress={showMenu} />;
 
 	const head = total > 0 && (
 		<View style={pinned ? styles.pinned : layout.listRow}>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../../../components/AppText";
 import Header from "../../../../components/frame/Header";
 import Screen from "../../../../components/frame/Screen";
-import IconButton from "../../../../components/IconButton";
 import IconTile from "../../../../components/IconTile";
+import MoreButton from "../../../../components/MoreButton";
 import { useDialogs } from "../../../../components/overlays/useDialogs";
 import { useShareText } from "../../../../components/useShareText";
 import type { Cell } from "../../../../domain/meals/grid";
@@ -41,9 +41,7 @@ export default function MealPlanScreen({ trip }: TripTabProps): ReactNode {
 					dispatch(commit(deleteAllMeals(trip.id), { undoable: t("meals.allDeleted", { count: planned.length }) })),
 			},
 		]);
-	const menu = !!meals?.length && (
-		<IconButton icon="ellipsis-horizontal" tone="accent" label={t("common.more")} onPress={() => showMenu(meals)} />
-	);
+	const menu = !!meals?.length && <MoreButton onPress={() => showMenu(meals)} />;
 
 	return (
 		<Screen header={<Header title={trip.name} right={menu} />}>

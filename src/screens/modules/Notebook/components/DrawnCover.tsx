@@ -1,14 +1,15 @@
-import { memo, useId, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 import StarField from "../../../../components/scene/StarField";
+import { useSvgId } from "../../../../components/scene/useSvgId";
 import { COVER, coverDrawing, SHORE } from "../coverDrawing";
 
 type Props = { seed: string };
 
 /** Stands in for a photo, and fills its parent. */
 export default memo(function DrawnCover({ seed }: Props): ReactNode {
-	const sky = useId().replace(/\W/g, "");
+	const sky = useSvgId();
 	const { scenery, orb, ...drawing } = coverDrawing(seed);
 	const [far, middle, near, ground] = scenery.ridges;
 	const { width, height } = COVER;

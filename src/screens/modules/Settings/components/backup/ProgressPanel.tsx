@@ -1,10 +1,10 @@
-import { useKeepAwake } from "expo-keep-awake";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../../../../components/AppText";
 import Button from "../../../../../components/Button";
 import Card from "../../../../../components/Card";
+import KeepAwake from "../../../../../components/KeepAwake";
 import ProgressBar from "../../../../../components/ProgressBar";
 import type { Progress } from "../../../../../domain/backup/progress";
 import { layout } from "../../../../../theme";
@@ -16,13 +16,13 @@ type Props = { task: Task; progress: Progress; onCancel(): void };
 
 export default function ProgressPanel({ task, progress: { step, done, total }, onCancel }: Props): ReactNode {
 	const { t } = useTranslation();
-	// The work stops when the screen locks.
-	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 	const label = t(`backup.steps.${step}`);
 	return (
 		<StagePanel
 			buttons={<Button kind="neutral" label={t("common.cancel")} disabled={step === "saving"} onPress={onCancel} />}
 		>
+			{/* The work stops when the screen locks. */}
+			<KeepAwake />
 			<StageHeading
 				icon={task === "export" ? "arrow-up" : "arrow-down"}
 				title={t(`backup.${task}.working`)}

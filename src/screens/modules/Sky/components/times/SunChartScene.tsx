@@ -1,7 +1,8 @@
-import { memo, useId, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { ClipPath, Defs, Ellipse, LinearGradient, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 import { fir } from "../../../../../components/scene/shapes";
 import StarField from "../../../../../components/scene/StarField";
+import { useSvgId } from "../../../../../components/scene/useSvgId";
 import { ALTITUDES } from "../../../../../domain/sky";
 import { usePalette } from "../../../../../theme";
 import { CHART, type SunChartShapes } from "./sunChartShapes";
@@ -36,7 +37,7 @@ const TENT = `M180 ${horizon}l8-11 8 11h-6l-2-5-2 5Z`;
 
 /** The day from midnight to midnight as one landscape, with the sun's path across it. For use inside an Svg. */
 function SunChartScene({ shapes: { y, path, daylight, glows } }: Props): ReactNode {
-	const id = useId().replace(/\W/g, "");
+	const id = useSvgId();
 	const { dark, scene } = usePalette();
 	const ground = scene.ridges[3];
 	const goldenTop = y(ALTITUDES.goldenHigh);
