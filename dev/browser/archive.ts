@@ -1,14 +1,7 @@
 import type { ArchiveService } from "../../src/services/archive";
+import { chooseFiles } from "./chooseFiles";
 
 const DOWNLOAD_START_MS = 60_000;
-
-function chooseFile(): Promise<File | undefined> {
-	const input = Object.assign(document.createElement("input"), { type: "file" });
-	return new Promise((resolve) => {
-		input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-		input.click();
-	});
-}
 
 /** A download stands in for the share sheet. */
 export const browserArchive: ArchiveService = {
@@ -26,7 +19,7 @@ export const browserArchive: ArchiveService = {
 		};
 	},
 	async pick() {
-		const file = await chooseFile();
+		const [file] = await chooseFiles();
 		if (!file) return undefined;
 		return {
 			size: file.size,

@@ -3,25 +3,19 @@ import { deviceStorage } from "../../src/device/storage";
 import { fitWithin, LONG_EDGES, type PhotoCopy } from "../../src/domain/notebook/photoSize";
 import type { PhotoService, PhotoSource } from "../../src/services/photos";
 import { pageKey } from "../../src/store/persistence/keys";
+import { SAMPLE_SIZE } from "../seeds/sample";
+import { chooseFiles } from "./chooseFiles";
 import { paintLandscape } from "./paintLandscape";
 
 /** A sample is the same picture each time that it is painted, so only its name is kept, and whether it was deleted. */
 type Stored = Record<PhotoCopy, Blob> | "sample" | "deleted";
 
-const SAMPLE_SIZE = { width: 1600, height: 1200 };
-
-function chooseFiles(source: PhotoSource): Promise<string[]> {
-	const input = Object.assign(document.createElement("input"), { type: "file", accept: "image/*", hidden: true });
-	if (source === "camera") input.setAttribute("capture", "environment");
-	else input.multiple = true;
-	document.body.append(input);
-	return new Promise((resolve) => {
-		input.onchange = input.oncancel = () => {
-			resolve([...(input.files ?? [])].map((file) => URL.createObjectURL(file)));
-			input.remove();
-		};
-		input.click();
+async function choosePictures(source: PhotoSource): Promise<string[]> {
+	const files = await chooseFiles({
+		accept: "image/*",
+		...(source === "camera" ? { capture: "environment" } : { multiple: "" }),
 	});
+	return files.map((file) => URL.createObjectURL(file));
 }
 
 function encode(picture: ImageBitmap, copy: PhotoCopy): Promise<Blob> {
@@ -63,7 +57,7 @@ export async function browserPhotos(query: URLSearchParams): Promise<PhotoServic
 
 	return {
 		uri,
-		pick: async (source) => (query.get(source) === "denied" ? "denied" : chooseFiles(source)),
+		pick: async (source) => (query.get(source) === "denied" ? "denied" : choosePictures(source)),
 		interruptedPick: async () => [],
 		async keep(picked, name) {
 			try {

@@ -119,6 +119,8 @@ export const MENU: SampleMeal[] = [
 	],
 ];
 
+export const PANTRY = MENU.flatMap(([, , , ingredients]) => ingredients);
+
 const TWO_RIVERS = { campground: "Lake of Two Rivers", latitude: 45.579, longitude: -78.506 };
 
 /** Days count from the canoe trip's arrival. */

@@ -1,10 +1,9 @@
 import { times } from "../../src/domain/lists";
 import type { Plan } from "../../src/domain/records/change";
 import { SLOTS } from "../../src/domain/records/meal";
-import { MENU } from "./demo";
+import { MENU, PANTRY } from "./demo";
 import { sampleTrip, type SampleIngredient, type SampleMeal } from "./sample";
 
-const PANTRY = MENU.flatMap(([, , , ingredients]) => ingredients);
 const ROWS = 6;
 const DAYS_A_BOX = 6;
 

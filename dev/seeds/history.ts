@@ -2,7 +2,7 @@ import { shiftDay } from "../../src/domain/calendar";
 import { times } from "../../src/domain/lists";
 import { combine, type Plan } from "../../src/domain/records/change";
 import { SLOTS } from "../../src/domain/records/meal";
-import { GEAR, MENU } from "./demo";
+import { GEAR, MENU, PANTRY } from "./demo";
 import { sampleEntry, sampleTrip, type SampleItem, type SampleMeal } from "./sample";
 
 const PLACES = [
@@ -16,7 +16,6 @@ const PLACES = [
 	"La Mauricie",
 	"Baxter",
 ];
-const PANTRY = MENU.flatMap(([, , , ingredients]) => ingredients);
 const NOTES = "Level pad, good shade and a short walk to the water. The wind drops after sunset. ".repeat(4).trim();
 const DAYS_APART = 18;
 

@@ -7,6 +7,9 @@ import type { NotebookEntry } from "../../src/domain/records/notebook";
 import type { Trip } from "../../src/domain/records/trip";
 import { statusOn } from "../../src/domain/trips/status";
 
+/** Of every sample photo. */
+export const SAMPLE_SIZE = { width: 1600, height: 1200 };
+
 export type SampleItem = [category: string, label: string, quantity?: number, packed?: boolean];
 export type SampleIngredient = [name: string, quantity?: number, unit?: Unit];
 export type SampleMeal = [dayIndex: number, slot: Slot, title: string, ingredients: SampleIngredient[]];
@@ -50,8 +53,7 @@ export function sampleEntry(
 		id: newId(),
 		entryId: entry.id,
 		localUri: `sample-${entry.date}-${sortOrder}.jpg`,
-		width: 1600,
-		height: 1200,
+		...SAMPLE_SIZE,
 		sortOrder,
 	}));
 	return { put: { entries: [entry], photos: records } };

@@ -3,11 +3,9 @@ import { unzipSync } from "fflate";
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
-import { createI18n } from "../../src/i18n";
 import { downloadExport, fixture, pickExport, stallReads, withFlippedBit, withJson } from "../helpers/exportFiles";
 import { expect, test } from "./fixtures";
-
-const { t } = createI18n("en-US");
+import { t } from "./steps";
 
 async function openSettings(app, query = "") {
 	await app.open(query);

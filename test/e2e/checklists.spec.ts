@@ -1,18 +1,12 @@
 import type { Camper } from "../helpers/camper";
 import { expect, test } from "./fixtures";
-import { draftTrip, pickDay } from "./steps";
+import { draftTrip, pickDay, visitTrip } from "./steps";
 
 const row = (app: Camper, name: string) => app.role("checkbox", name);
 
-async function openPacking(app: Camper, trip: RegExp) {
-	await app.tab("Trips");
-	await app.button(trip).first().click();
-	await app.tab("Packing");
-}
-
 async function openDemo(app: Camper, trip = /Canoe week/) {
 	await app.open("seed=demo");
-	await openPacking(app, trip);
+	await visitTrip(app, trip, "Packing");
 }
 
 async function add(app: Camper, ...items: string[]) {
@@ -79,7 +73,7 @@ test("items are typed one after another into a trip that has no list, then edite
 	await row(app, "Also move the rest of “No category”").click();
 	await app.tap("Save");
 	await expect(row(app, "Stake × 5")).toBeVisible();
-	await expect(app.role("heading")).toHaveText(["Perseids", "Shelter"]);
+	await expect(app.role("heading")).toHaveText(["Perseids", "0 of 2 packed", "Shelter"]);
 
 	await app.tap("Edit Tarp 10x12");
 	await app.tap("Delete item");

@@ -30,6 +30,5 @@ export async function planMeal(app: Camper, cell: string, title: string, ...ingr
 }
 
 export async function addItem(app: Camper, text: string): Promise<void> {
-	await app.type("Add an item", text);
-	await app.page.keyboard.press("Enter");
+	await app.enter("Add an item", text);
 }

@@ -1,5 +1,6 @@
 import { expect, test } from "./fixtures";
 import { mealCell, openWeekend, planMeal, typeOn } from "./mealSteps";
+import { visitTrip } from "./steps";
 
 async function openCanoeWeek(app) {
 	await app.open("seed=demo&units=metric");
@@ -77,9 +78,7 @@ test("a row is removed, a unit chosen, and a deleted meal brought back", async (
 
 test("a title from another trip brings its ingredients, and names are suggested", async ({ app }) => {
 	await app.open("seed=demo");
-	await app.tab("Trips");
-	await app.tap(/Perseids/);
-	await app.tab("Meals");
+	await visitTrip(app, /Perseids/, "Meals");
 	await mealCell(app, "Dinner").first().click();
 	await expect(app.button("Pesto pasta")).toBeVisible();
 	await app.type("Title", "chili");

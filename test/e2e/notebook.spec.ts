@@ -1,7 +1,7 @@
 import type { Camper } from "../helpers/camper";
 import { addPictures, BROKEN_PICTURE, picture, storedPictures } from "../helpers/photoSteps";
 import { expect, test } from "./fixtures";
-import { createTrip, pickDay } from "./steps";
+import { completeTrip, createTrip, pickDay } from "./steps";
 
 const entries = (app: Camper) => app.button(/ \w{3} \d+, \d{4}/);
 
@@ -19,9 +19,7 @@ async function save(app: Camper) {
 
 async function completePastTrip(app: Camper) {
 	await createTrip(app, "June weekend", "2027-06-11", "2027-06-13", { "Campground name": "Silent Lake" });
-	await app.tap("Mark completed");
-	await app.role("radio", "4 stars").click();
-	await app.tap("Complete trip");
+	await completeTrip(app);
 	await app.tap("Back");
 }
 

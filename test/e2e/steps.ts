@@ -1,4 +1,8 @@
+import { createI18n } from "../../src/i18n";
 import type { Camper } from "../helpers/camper";
+import { openTrip } from "../scenes/scene";
+
+export const { t } = createI18n("en-US");
 
 const inFull = new Intl.DateTimeFormat("en-US", { dateStyle: "full", timeZone: "UTC" });
 
@@ -32,6 +36,18 @@ export async function createTrip(...args: Parameters<typeof draftTrip>): Promise
 	await draftTrip(...args);
 	await app.tap("Save");
 	await app.role("tab", "Overview").waitFor();
+}
+
+/** Opens a trip from the Trips tab. */
+export function visitTrip(app: Camper, name: RegExp, tab?: Parameters<typeof openTrip>[3]): Promise<void> {
+	return openTrip(app, t, name, tab);
+}
+
+/** Completes the trip on screen with four stars. */
+export async function completeTrip(app: Camper): Promise<void> {
+	await app.tap("Mark completed");
+	await app.role("radio", "4 stars").click();
+	await app.tap("Complete trip");
 }
 
 /** The records on a collection's first stored page. */

@@ -1,5 +1,5 @@
 import { expect, test } from "./fixtures";
-import { createTrip, stored } from "./steps";
+import { completeTrip, createTrip, stored } from "./steps";
 
 // Each trip has three days. `eve` and `last` are half an hour before its first and its last midnight.
 const TRIPS = [
@@ -90,9 +90,7 @@ test("a free camper completes and reopens a past trip", async ({ app }) => {
 	await expect(app.text("Ended")).toBeVisible();
 	expect(await stored(app, "entries")).toEqual([]);
 
-	await app.tap("Mark completed");
-	await app.role("radio", "4 stars").click();
-	await app.tap("Complete trip");
+	await completeTrip(app);
 	await expect(app.role("img", "4 stars")).toBeVisible();
 	await app.tap(/^Saved to your notebook/);
 	await expect(app.text("1 entry is waiting for you")).toBeVisible();

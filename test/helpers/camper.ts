@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import type { FileChooser, Locator, Page } from "@playwright/test";
 import { NOW } from "./browser";
 
 type Name = string | RegExp;
@@ -49,6 +49,19 @@ export class Camper {
 
 	type(name: Name, text: string): Promise<void> {
 		return this.field(name).fill(text);
+	}
+
+	/** Types the text and presses Enter. */
+	async enter(name: Name, text: string): Promise<void> {
+		await this.type(name, text);
+		await this.page.keyboard.press("Enter");
+	}
+
+	/** Taps a button that opens a file chooser, and answers it. */
+	async chooseFiles(name: Name, files: Parameters<FileChooser["setFiles"]>[0]): Promise<void> {
+		const chooser = this.page.waitForEvent("filechooser");
+		await this.tap(name);
+		await (await chooser).setFiles(files);
 	}
 
 	/** The topmost sheet or dialog, or else the page. */

@@ -42,9 +42,11 @@ export async function downloadExport(app: Camper, t: TFunction): Promise<Uint8Ar
 
 /** From Settings, taps Restore and picks this file. */
 export async function pickExport(app: Camper, t: TFunction, zip: Uint8Array): Promise<void> {
-	const chooser = app.page.waitForEvent("filechooser");
-	await app.tap(new RegExp(`^${t("backup.restore.title")}`));
-	await (await chooser).setFiles({ name: "export.zip", mimeType: "application/zip", buffer: Buffer.from(zip) });
+	await app.chooseFiles(new RegExp(`^${t("backup.restore.title")}`), {
+		name: "export.zip",
+		mimeType: "application/zip",
+		buffer: Buffer.from(zip),
+	});
 }
 
 /** Slows the page's next reads of files, and holds those `after` them. Resolves to a function that lets them go. */

@@ -18,9 +18,7 @@ export async function picture(width = 300, height = 200, orientation = 1): Promi
 /** Adds pictures to the entry on screen, by the labels of the button and of the source. */
 export async function addPictures(app: Camper, files: Upload[], source = "Choose from gallery", add = "Add photo") {
 	await app.tap(add);
-	const chooser = app.page.waitForEvent("filechooser");
-	await app.tap(new RegExp(`^${source}`));
-	await (await chooser).setFiles(files);
+	await app.chooseFiles(new RegExp(`^${source}`), files);
 }
 
 /** The width and height of every picture that the browser holds, full copy then thumbnail, narrowest first. */

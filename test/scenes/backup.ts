@@ -1,17 +1,12 @@
 import type { TFunction } from "i18next";
 import type { Camper } from "../helpers/camper";
 import { downloadExport, fixture, pickExport, stallReads, withFlippedBit, withJson } from "../helpers/exportFiles";
-import type { Scene } from "./scene";
-
-type Step = NonNullable<Scene["reach"]>;
+import { inTurn, type Scene, type Step } from "./scene";
 
 const inSettings = (name: string, query: string, ...steps: Step[]): Scene => ({
 	name: `backup-${name}`,
 	query,
-	async reach(app, t) {
-		await app.tap(t("screens.Settings"));
-		for (const step of steps) await step(app, t);
-	},
+	reach: inTurn((app, t) => app.tap(t("screens.Settings")), ...steps),
 });
 
 const pick =

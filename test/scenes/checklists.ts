@@ -1,12 +1,5 @@
-import { openTrip, type Scene } from "./scene";
+import { inTurn, openTrip, type Scene, type Step } from "./scene";
 
-type Step = NonNullable<Scene["reach"]>;
-
-const steps =
-	(...all: Step[]): Step =>
-	async (app, t) => {
-		for (const step of all) await step(app, t);
-	};
 const starting = (words: string): RegExp => new RegExp(`^${words}`);
 
 const lists: Step = (app, t) => app.tab(t("screens.Checklists"));
@@ -15,10 +8,10 @@ const packing =
 	(app, t) =>
 		openTrip(app, t, trip, "Packing");
 const canoe = packing(/Canoe week/);
-const menu = steps(canoe, (app, t) => app.tap(t("common.more")));
-const offerNew = steps(lists, (app, t) => app.tap(t("checklists.new")));
-const paste = steps(menu, (app, t) => app.tap(t("checklists.paste.title")));
-const editPaddle = steps(canoe, (app, t) => app.tap(t("checklists.item.edit", { name: "Paddle" })));
+const menu = inTurn(canoe, (app, t) => app.tap(t("common.more")));
+const offerNew = inTurn(lists, (app, t) => app.tap(t("checklists.new")));
+const paste = inTurn(menu, (app, t) => app.tap(t("checklists.paste.title")));
+const editPaddle = inTurn(canoe, (app, t) => app.tap(t("checklists.item.edit", { name: "Paddle" })));
 const filter =
 	(left: number): Step =>
 	(app, t) =>
@@ -37,17 +30,17 @@ export const checklistsScenes: Scene[] = [
 	{
 		name: "checklists-past",
 		query: "seed=year",
-		reach: steps(lists, (app, t) => app.tap(starting(t("checklists.shelves.past")))),
+		reach: inTurn(lists, (app, t) => app.tap(starting(t("checklists.shelves.past")))),
 	},
 	{ name: "checklists-new", reach: offerNew },
 	{
 		name: "checklists-starter",
-		reach: steps(lists, (app, t) => app.tap(starting(t("checklists.starters.winter.name")))),
+		reach: inTurn(lists, (app, t) => app.tap(starting(t("checklists.starters.winter.name")))),
 	},
 	{
 		name: "checklists-load",
 		query: "seed=demo",
-		reach: steps(lists, async (app, t) => {
+		reach: inTurn(lists, async (app, t) => {
 			await app.tap(/^Paddling basics/);
 			await app.tap(t("checklists.loadIntoTrip"));
 		}),
@@ -56,7 +49,7 @@ export const checklistsScenes: Scene[] = [
 	{
 		name: "checklists-field",
 		query: "seed=demo",
-		reach: steps(chooseInEditor, (app) => app.tap(/^Paddling basics/)),
+		reach: inTurn(chooseInEditor, (app) => app.tap(/^Paddling basics/)),
 	},
 	{ name: "packing-empty", query: "seed=demo", reach: packing(/Perseids/) },
 	{ name: "packing-full", query: "seed=demo", reach: canoe },
@@ -64,12 +57,12 @@ export const checklistsScenes: Scene[] = [
 	{
 		name: "packing-filtered",
 		query: "seed=single",
-		reach: steps(packing(/Trip 1/), filter(100), (app) => app.role("checkbox", "Tent 1").click()),
+		reach: inTurn(packing(/Trip 1/), filter(100), (app) => app.role("checkbox", "Tent 1").click()),
 	},
 	{
 		name: "packing-done",
 		query: "seed=demo",
-		reach: steps(
+		reach: inTurn(
 			packing(/Perseids/),
 			async (app, t) => {
 				await app.type(t("checklists.addItem"), "Telescope");
@@ -82,19 +75,19 @@ export const checklistsScenes: Scene[] = [
 	{
 		name: "packing-adding",
 		query: "seed=demo",
-		reach: steps(canoe, async (app, t) => {
+		reach: inTurn(canoe, async (app, t) => {
 			await app.type(t("checklists.addItem"), "120 x Tent peg");
 			await app.role("checkbox", "Shelter").click();
 			await app.tap(t("common.add"));
 		}),
 	},
 	{ name: "packing-menu", query: "seed=demo", reach: menu },
-	{ name: "packing-name", query: "seed=demo", reach: steps(menu, (app, t) => app.tap(t("checklists.saveTemplate"))) },
+	{ name: "packing-name", query: "seed=demo", reach: inTurn(menu, (app, t) => app.tap(t("checklists.saveTemplate"))) },
 	{ name: "packing-item", query: "seed=demo", reach: editPaddle },
 	{
 		name: "packing-item-errors",
 		query: "seed=demo",
-		reach: steps(editPaddle, async (app, t) => {
+		reach: inTurn(editPaddle, async (app, t) => {
 			await app.type(t("checklists.item.label"), "");
 			await app.type(t("checklists.item.quantity"), "0");
 			await app.type(t("checklists.item.category"), "In the boat");
@@ -105,6 +98,6 @@ export const checklistsScenes: Scene[] = [
 	{
 		name: "packing-preview",
 		query: "seed=demo",
-		reach: steps(paste, (app, t) => app.type(t("checklists.paste.field"), NOTE)),
+		reach: inTurn(paste, (app, t) => app.type(t("checklists.paste.field"), NOTE)),
 	},
 ];

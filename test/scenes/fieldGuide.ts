@@ -1,35 +1,30 @@
-import type { Scene } from "./scene";
-
-type Reach = NonNullable<Scene["reach"]>;
+import { inTurn, type Scene, type Step } from "./scene";
 
 /** Opens the Field Guide and takes the steps. */
-const scene = (name: string, ...steps: Reach[]): Scene => ({
+const scene = (name: string, ...steps: Step[]): Scene => ({
 	name,
 	query: "premium=1",
-	async reach(app, t) {
-		await app.tap(t("screens.FieldGuide"));
-		for (const step of steps) await step(app, t);
-	},
+	reach: inTurn((app, t) => app.tap(t("screens.FieldGuide")), ...steps),
 });
 
 const search =
-	(query: string): Reach =>
+	(query: string): Step =>
 	(app, t) =>
 		app.type(t("fieldGuide.search"), query);
 
 const open =
-	(scientificName: string): Reach =>
+	(scientificName: string): Step =>
 	async (app, t) => {
 		await search(scientificName)(app, t);
 		await app.tap(new RegExp(scientificName));
 	};
 
 const scrollTo =
-	(section: "whatToDo" | "about" | "lookAlikes"): Reach =>
+	(section: "whatToDo" | "about" | "lookAlikes"): Step =>
 	(app, t) =>
 		app.role("heading", t(`fieldGuide.${section}`)).evaluate((heading) => heading.scrollIntoView());
 
-const birds: Reach = (app, t) => app.role("radio", `${t("fieldGuide.categories.bird")} 12`).click();
+const birds: Step = (app, t) => app.role("radio", `${t("fieldGuide.categories.bird")} 12`).click();
 
 export const fieldGuideScenes: Scene[] = [
 	scene("guide-list"),

@@ -1,17 +1,9 @@
 import { findTopic } from "../../src/content/firstAid";
 import { LANGUAGES } from "../../src/domain/language";
-import type { Scene } from "./scene";
-
-type Reach = NonNullable<Scene["reach"]>;
-
-const inTurn =
-	(...steps: Reach[]): Reach =>
-	async (app, t) => {
-		for (const step of steps) await step(app, t);
-	};
+import { inTurn, type Scene, type Step } from "./scene";
 
 const toTop = (element: Element) => element.scrollIntoView();
-const list: Reach = (app, t) => app.tab(t("screens.FirstAid"));
+const list: Step = (app, t) => app.tab(t("screens.FirstAid"));
 const search = (query: string) => inTurn(list, (app, t) => app.type(t("firstAid.search"), query));
 const topic = (id: string) => {
 	const { title } = findTopic(id)!;
@@ -21,12 +13,12 @@ const topic = (id: string) => {
 			.click(),
 	);
 };
-const figure: Reach = (app) =>
+const figure: Step = (app) =>
 	app
 		.role("img")
 		.last()
 		.evaluate((element) => element.scrollIntoView({ block: "center" }));
-const warnings: Reach = (app, t) => app.role("heading", t("firstAid.avoid")).evaluate(toTop);
+const warnings: Step = (app, t) => app.role("heading", t("firstAid.avoid")).evaluate(toTop);
 const call = inTurn(list, (app, t) => app.tap(t("firstAid.call.title")));
 const locate = inTurn(
 	call,

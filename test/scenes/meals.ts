@@ -1,38 +1,21 @@
-import { openTrip, type Scene } from "./scene";
-
-type Reach = NonNullable<Scene["reach"]>;
+import { inTurn, openTrip, type Scene, type Step } from "./scene";
 
 const CANOE = /Canoe week/;
 const PERSEIDS = /Perseids/;
 
-const on =
-	(tab: "Meals" | "Grocery", trip: RegExp, then?: Reach): Reach =>
-	async (app, t) => {
-		await openTrip(app, t, trip, tab);
-		await then?.(app, t);
-	};
+const on = (tab: "Meals" | "Grocery", trip: RegExp, ...steps: Step[]): Step =>
+	inTurn((app, t) => openTrip(app, t, trip, tab), ...steps);
 
 /** Opens a tab of the trip on Home's card. */
-const fromHome =
-	(gauge: "meals" | "bought", then?: Reach): Reach =>
-	async (app, t) => {
-		await app.tap(new RegExp(`^${t(`meals.progress.${gauge}`)}, `));
-		await then?.(app, t);
-	};
+const fromHome = (gauge: "meals" | "bought", ...steps: Step[]): Step =>
+	inTurn((app, t) => app.tap(new RegExp(`^${t(`meals.progress.${gauge}`)}, `)), ...steps);
 
-const newMeal = (then?: Reach): Reach =>
-	on("Meals", CANOE, async (app, t) => {
-		await app
-			.button(new RegExp(`^${t("meals.slots.dinner")},.*${t("meals.add")}$`))
-			.first()
-			.click();
-		await then?.(app, t);
-	});
-
-const addItem = async (...[app, t, text]: [...Parameters<Reach>, string]): Promise<void> => {
-	await app.type(t("grocery.add"), text);
-	await app.page.keyboard.press("Enter");
-};
+const freeDinner: Step = (app, t) =>
+	app
+		.button(new RegExp(`^${t("meals.slots.dinner")},.*${t("meals.add")}$`))
+		.first()
+		.click();
+const newMeal = (...steps: Step[]): Step => on("Meals", CANOE, freeDinner, ...steps);
 
 export const mealsScenes: Scene[] = [
 	{ name: "meals-empty", query: "seed=demo", reach: on("Meals", PERSEIDS) },
@@ -88,8 +71,8 @@ export const mealsScenes: Scene[] = [
 		query: "seed=demo",
 		reach: fromHome("bought", async (app, t) => {
 			await app.role("checkbox", /^black beans/).click();
-			await addItem(app, t, "Black beans 400 g");
-			await addItem(app, t, "Bug spray");
+			await app.enter(t("grocery.add"), "Black beans 400 g");
+			await app.enter(t("grocery.add"), "Bug spray");
 			await app.role("checkbox", /^apples/).click();
 		}),
 	},
@@ -102,10 +85,10 @@ export const mealsScenes: Scene[] = [
 		name: "grocery-all-bought",
 		query: "seed=demo",
 		reach: on("Grocery", PERSEIDS, async (app, t) => {
-			await addItem(app, t, "Ice");
+			await app.enter(t("grocery.add"), "Ice");
 			await app.role("checkbox", /^Ice/).click();
 			await app.role("checkbox", t("grocery.stillToBuy", { number: 0 })).click();
-			await addItem(app, t, "Water 1,500 ml");
+			await app.enter(t("grocery.add"), "Water 1,500 ml");
 		}),
 	},
 	{ name: "grocery-longest", query: "seed=longest", reach: fromHome("bought") },

@@ -1,15 +1,10 @@
 import { addPictures, BROKEN_PICTURE } from "../helpers/photoSteps";
-import type { Scene } from "./scene";
-
-type Step = NonNullable<Scene["reach"]>;
+import { inTurn, type Scene, type Step } from "./scene";
 
 const scene = (name: string, query: string, ...steps: Step[]): Scene => ({
 	name: `notebook-${name}`,
 	query: `premium=1&${query}`,
-	async reach(app, t) {
-		await app.tap(t("screens.Notebook"));
-		for (const step of steps) await step(app, t);
-	},
+	reach: inTurn((app, t) => app.tap(t("screens.Notebook")), ...steps),
 });
 
 const entry =

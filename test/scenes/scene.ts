@@ -1,8 +1,17 @@
 import type { TFunction } from "i18next";
 import type { Camper } from "../helpers/camper";
 
-/** One state of one screen, for screenshots and accessibility checks. `t` words its steps in the run's language. */
-export type Scene = { name: string; query?: string; reach?(app: Camper, t: TFunction): Promise<unknown> };
+/** `t` words the step in the run's language. */
+export type Step = (app: Camper, t: TFunction) => Promise<unknown>;
+
+/** One state of one screen, for screenshots and accessibility checks. */
+export type Scene = { name: string; query?: string; reach?: Step };
+
+export function inTurn(...steps: Step[]): Step {
+	return async (app, t) => {
+		for (const step of steps) await step(app, t);
+	};
+}
 
 /** Opens a trip of the sample data from Home, on the given tab. */
 export async function openTrip(

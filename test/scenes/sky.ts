@@ -1,16 +1,11 @@
-import { openTrip, type Scene } from "./scene";
-
-type Step = NonNullable<Scene["reach"]>;
+import { inTurn, openTrip, type Scene, type Step } from "./scene";
 
 /** Sky Times, opened from Home. */
 function skyTimes(name: string, query: string, ...steps: Step[]): Scene {
 	return {
 		name: `sky-${name}`,
 		query: `premium=1&${query}`,
-		async reach(app, t) {
-			await app.button(t("screens.SkyTimes")).first().click();
-			for (const step of steps) await step(app, t);
-		},
+		reach: inTurn((app, t) => app.button(t("screens.SkyTimes")).first().click(), ...steps),
 	};
 }
 

@@ -1,10 +1,9 @@
-import type { TFunction } from "i18next";
 import type { SkyPosition } from "../../src/domain/sky";
 import type { Camper } from "../helpers/camper";
-import type { Scene } from "./scene";
+import { inTurn, type Scene, type Step } from "./scene";
 
 export const AT_CAMP = "premium=1&location=45.579,-78.506";
-export const SUMMER_NIGHT = "2027-06-28T00:40:00-04:00";
+const SUMMER_NIGHT = "2027-06-28T00:40:00-04:00";
 export const WINTER_NIGHT = "2028-02-02T20:30:00-05:00";
 
 /** Aims the browser's stand-in for the phone. The azimuth is from magnetic north. */
@@ -12,20 +11,21 @@ export async function aimPhone(app: Camper, aim: SkyPosition): Promise<void> {
 	await app.page.evaluate(`phone.hold(${JSON.stringify(aim)})`);
 }
 
-type Step = (app: Camper, t: TFunction) => Promise<unknown>;
 type Setting = { query?: string; time?: string; aim?: SkyPosition };
 
 function scene(name: string, { query = AT_CAMP, time = SUMMER_NIGHT, aim }: Setting, ...steps: Step[]): Scene {
 	return {
 		name: `star-map-${name}`,
 		query,
-		async reach(app, t) {
-			await app.page.clock.setSystemTime(time);
-			if (aim) await aimPhone(app, aim);
-			await app.tap(t("screens.StarMap"));
-			await app.role("switch", t("starMap.redMode")).waitFor();
-			for (const step of steps) await step(app, t);
-		},
+		reach: inTurn(
+			async (app, t) => {
+				await app.page.clock.setSystemTime(time);
+				if (aim) await aimPhone(app, aim);
+				await app.tap(t("screens.StarMap"));
+				await app.role("switch", t("starMap.redMode")).waitFor();
+			},
+			...steps,
+		),
 	};
 }
 

@@ -1,14 +1,13 @@
-import { openTrip, type Scene } from "./scene";
+import { inTurn, openTrip, type Scene, type Step } from "./scene";
 
-const tripsTab: Scene["reach"] = (app, t) => app.tab(t("screens.Trips"));
-const editor =
-	(name: RegExp, then?: Scene["reach"]): Scene["reach"] =>
-	async (app, t) => {
-		await openTrip(app, t, name);
-		await app.tap(t("trips.edit"));
-		await then?.(app, t);
-	};
-const premium: NonNullable<Scene["reach"]> = (app, t) => app.tap(t("home.locked", { name: t("screens.StarMap") }));
+const tripsTab: Step = (app, t) => app.tab(t("screens.Trips"));
+const editor = (name: RegExp, ...steps: Step[]): Step =>
+	inTurn(
+		(app, t) => openTrip(app, t, name),
+		(app, t) => app.tap(t("trips.edit")),
+		...steps,
+	);
+const premium: Step = (app, t) => app.tap(t("home.locked", { name: t("screens.StarMap") }));
 
 export const tripScenes: Scene[] = [
 	{ name: "home-empty" },
