@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { layout, radius, space, usePalette } from "../theme";
 import AppText from "./AppText";
 
-type Props = { number: number; text: string; /** The disc's colour. */ tone?: "text" | "accent" | "danger" };
+type Props = { number: number; text: string };
 
 /** A number on a disc, beside a step or a feature. A screen reader reads the two as one. */
-export default function NumberedRow({ number, text, tone = "text" }: Props): ReactNode {
-	const backgroundColor = usePalette()[tone];
+export default function NumberedRow({ number, text }: Props): ReactNode {
+	const backgroundColor = usePalette().text;
 	return (
 		<View accessible style={styles.row}>
 			<View style={[styles.disc, { backgroundColor }]}>

@@ -1,6 +1,6 @@
 import type { Place } from "./place";
 
-export type CoordinateProblem = "coordinatesUnreadable" | "coordinatesAmbiguous" | "latitudeRange" | "longitudeRange";
+type CoordinateProblem = "coordinatesUnreadable" | "coordinatesAmbiguous" | "latitudeRange" | "longitudeRange";
 
 const LONGEST = 500;
 const MAP_LINK = /(?:geo:|\/@|[?&](?:q|ll|query|coordinate)=)(-?\d+(?:\.\d+)?)(?:,|%2c)\+?(-?\d+(?:\.\d+)?)/;

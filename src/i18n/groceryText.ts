@@ -49,7 +49,7 @@ export function sourcesText(t: TFunction, { uses, state }: GroceryLine): string 
 	return [meals, state?.manual && t("grocery.manual")].filter(Boolean).join(" · ");
 }
 
-export type Share = { title: string; when?: string; amount: string };
+type Share = { title: string; when?: string; amount: string };
 
 /** What each meal takes of a line, and then what was added by hand. */
 export function sharesOf(t: TFunction, locale: Conventions, trip: Trip, { uses, state }: GroceryLine): Share[] {

@@ -3,7 +3,7 @@ import type { Change } from "../domain/records/change";
 import { recordsChanged } from "./records";
 
 /** A passing line at the foot of the screen. "refused" says that a change needed data that could not be read. */
-export type Notice = { text: string; undo?: Change } | "refused";
+type Notice = { text: string; undo?: Change } | "refused";
 
 export const noticeSlice = createSlice({
 	name: "notice",

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Health } from "./persistence/database";
 import { databaseOpened } from "./records";
 
-export type StorageStatus = Health & {
+type StorageStatus = Health & {
 	/** Data can be changed only while "open". "failed" and "newer" mean that none of it could be used. */
 	phase: "launching" | "reopening" | "open" | "failed" | "newer";
 	saveFailed: boolean;
@@ -42,7 +42,7 @@ export const storageSlice = createSlice({
 
 export const { phaseChanged, healthChecked, saveEnded, damageAcknowledged } = storageSlice.actions;
 
-export type StorageProblem = "newer" | "failed" | "saveFailed" | "unreachable" | "damaged";
+type StorageProblem = "newer" | "failed" | "saveFailed" | "unreachable" | "damaged";
 
 /** The most pressing thing to tell the camper about their data. */
 export function selectStorageProblem({ storage }: { storage: StorageStatus }): StorageProblem | undefined {

@@ -3,7 +3,7 @@ import { createI18n } from "../../src/i18n";
 import type { Camper } from "../helpers/camper";
 import type { Scene } from "./scene";
 
-export type View = { theme: ThemeName; locale: string; viewport: { width: number; height: number } };
+type View = { theme: ThemeName; locale: string; viewport: { width: number; height: number } };
 
 const view = (theme: ThemeName, locale: string, width: number, height: number): View => ({
 	theme,

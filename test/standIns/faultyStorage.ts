@@ -3,7 +3,7 @@ import type { MemoryStorage } from "./memoryStorage";
 
 const ANDROID_VALUE_LIMIT = 2 * 1024 * 1024;
 
-export type Faults = {
+type Faults = {
 	failsRead?(key: string): boolean;
 	/** "before" rejects with nothing written; "after" rejects although the write went through. */
 	failsWrite?(key: string): "before" | "after" | false;
@@ -13,7 +13,7 @@ export type Faults = {
 	writesUntilKill?: number;
 };
 
-export type FaultyStorage = StorageService & { faults: Faults; killed: boolean; read: string[]; written: string[] };
+type FaultyStorage = StorageService & { faults: Faults; killed: boolean; read: string[]; written: string[] };
 
 /** One run of the app on a disk that misbehaves as told. */
 export function faultyStorage(disk: MemoryStorage, faults: Faults = {}): FaultyStorage {

@@ -1,6 +1,6 @@
 import type { ArchiveService, PickedFile } from "../../src/services/archive";
 
-export type MemoryArchive = ArchiveService & {
+type MemoryArchive = ArchiveService & {
 	/** The files that were written and not discarded. */
 	files: Map<string, Uint8Array>;
 	/** The names handed to the share sheet. */

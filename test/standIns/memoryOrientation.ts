@@ -6,7 +6,7 @@ import type { OrientationListener, OrientationService } from "../../src/services
 /** The azimuth is from magnetic north. */
 type Holding = SkyPosition & { compass: CompassState };
 
-export type MemoryOrientation = OrientationService & { hold(change: Partial<Holding>): void; isWatched(): boolean };
+type MemoryOrientation = OrientationService & { hold(change: Partial<Holding>): void; isWatched(): boolean };
 
 /** A phone that is held perfectly still until it is told to move. */
 export function memoryOrientation(compass: CompassState = "good"): MemoryOrientation {

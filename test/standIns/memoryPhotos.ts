@@ -1,6 +1,6 @@
 import type { PhotoService, PickProblem } from "../../src/services/photos";
 
-export type MemoryPhotos = PhotoService & {
+type MemoryPhotos = PhotoService & {
 	files: Map<string, Uint8Array>;
 	/** What each coming `pick` gives. A picture called "unreadable" or "diskFull" fails in that way when kept. */
 	picks: (string[] | PickProblem | Promise<string[]>)[];

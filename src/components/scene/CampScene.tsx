@@ -9,7 +9,7 @@ import { useSvgId } from "./useSvgId";
 type Props = {
 	scenery: Scenery;
 	/** The part of the 1200 by 300 drawing to show. The tent stands at 680, 250. */
-	viewBox?: string;
+	viewBox: string;
 };
 
 const firs = (trees: [x: number, y: number, height: number][]): string => trees.map((tree) => fir(...tree)).join("");
@@ -44,7 +44,7 @@ const NEAR_FIRS = firs([
 ]);
 
 /** The app's landscape: a tent under the sun or the moon. It fills its parent, keeping to the bottom edge. */
-export default function CampScene({ scenery, viewBox = "0 0 1200 300" }: Props): ReactNode {
+export default function CampScene({ scenery, viewBox }: Props): ReactNode {
 	const id = useSvgId();
 	const [far, middle, near, ground] = scenery.ridges;
 	return (

@@ -55,7 +55,7 @@ const manifestSchema = v.object({
 	exportedAt: inUtc,
 	parts: v.object(perCollection(COLLECTIONS, () => wholeNumber(1, LIMITS.recordBytes / PART_LENGTH + 1))),
 });
-export type Manifest = v.InferOutput<typeof manifestSchema>;
+type Manifest = v.InferOutput<typeof manifestSchema>;
 
 export function encodeManifest(exportedAt: string, parts: Manifest["parts"]): Uint8Array {
 	const manifest: Manifest = { app: "campluna", format: FORMAT, exportedAt, parts };

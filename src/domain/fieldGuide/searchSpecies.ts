@@ -9,7 +9,7 @@ import type { Species } from "./species";
 export type Match = { species: Species; otherName?: string };
 
 /** A query that fits no `name` is looked for in each `description`, and last of all taken for a `misspelling`. */
-export type Found = { matches: Match[]; basis: "everything" | "name" | "description" | "misspelling" };
+type Found = { matches: Match[]; basis: "everything" | "name" | "description" | "misspelling" };
 
 const SCORE = { wholeWords: 4, readersLanguage: 2, shown: 1.5, wholeName: 1 };
 

@@ -67,7 +67,7 @@ const NUMBER_BY_REGION = new Map(
 const DEFAULT_NUMBER = "112";
 
 /** `area` is the ISO 3166-2 code of the part of the region that has a line of its own. */
-export type PoisonLine = { number: string; area?: "CA-QC" };
+type PoisonLine = { number: string; area?: "CA-QC" };
 
 const POISON_LINES = new Map<string, readonly PoisonLine[]>([
 	["AU", [{ number: "13 11 26" }]],
@@ -81,7 +81,7 @@ const POISON_LINES = new Map<string, readonly PoisonLine[]>([
 	["US", [{ number: "1-800-222-1222" }]],
 ]);
 
-export type EmergencyNumbers = {
+type EmergencyNumbers = {
 	emergency: string;
 	/** False when the region is unknown and `emergency` is only the default, which the reader should be told. */
 	isLocal: boolean;

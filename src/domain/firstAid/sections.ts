@@ -3,7 +3,7 @@ import { fold } from "../search";
 import { searchTopics } from "./searchTopics";
 import { START_HERE_IDS, TIERS, type Tier, type Topic } from "./topic";
 
-export type TopicSection = { key: Tier | "results" | "startHere"; data: readonly Topic[] };
+type TopicSection = { key: Tier | "results" | "startHere"; data: readonly Topic[] };
 
 /** The First Aid list. `tiles` are the life-threatening topics above the sections; a search has none. */
 export function topicSections(

@@ -34,8 +34,8 @@ export function filterEntries(
 	return search(entries.filter(passes), query);
 }
 
-export type EntryLine = { key: string; entries: NotebookEntry[] };
-export type YearSection = { key: string; count: number; data: EntryLine[] };
+type EntryLine = { key: string; entries: NotebookEntry[] };
+type YearSection = { key: string; count: number; data: EntryLine[] };
 
 /** Sorted entries under their years, `columns` to a line. */
 export function yearSections(entries: readonly NotebookEntry[], columns: number): YearSection[] {

@@ -1,7 +1,7 @@
 import { tidy } from "../text";
 import { readLine, type Marked } from "./readLine";
 
-export type Line = Marked & {
+type Line = Marked & {
 	/** Counted from 1, blank lines included. */
 	number: number;
 	text: string;

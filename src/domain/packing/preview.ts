@@ -6,7 +6,7 @@ import { readList, type PastedList } from "./listText";
 import { missingFrom } from "./missing";
 
 export type PreviewItem = ItemDraft & { alreadyThere: boolean };
-export type Preview = PastedList & {
+type Preview = PastedList & {
 	rows: ListRow<PreviewItem>[];
 	toAdd: number;
 	/** A rule's message. */ refusal?: string;

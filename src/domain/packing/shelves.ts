@@ -14,7 +14,7 @@ export function listIdsOf(trips: readonly Trip[]): string[] {
 	return trips.flatMap((trip) => trip.checklistId ?? []);
 }
 
-export type Shelf = { key: "trips" | "templates" | "past"; size: number; /** List ids. */ data: string[] };
+type Shelf = { key: "trips" | "templates" | "past"; size: number; /** List ids. */ data: string[] };
 
 /** The Checklists screen. Past trips' lists stay folded away, and so unread, until they are asked for. */
 export function shelvesOf(lists: readonly Checklist[], phases: Record<Phase, Trip[]>, showsPast: boolean): Shelf[] {

@@ -10,7 +10,7 @@ import { blend, inverse, product, turnBetween } from "./rotation";
 export type Camera = { view: View; goal: Attitude; following: boolean; sensed?: Attitude };
 
 /** A finger at height `y` on the map, which has moved by `dx` and `dy` points. */
-export type Drag = { y: number; dx: number; dy: number };
+type Drag = { y: number; dx: number; dy: number };
 
 export const FIELD = { narrowest: 15, usual: 60, widest: 110 };
 

@@ -1,6 +1,6 @@
 export type CompassState = "good" | "low" | "none";
 
-export type CompassSigns = {
+type CompassSigns = {
 	/** The magnetic field in microteslas. iOS gives 0 until it has calibrated. */
 	strength: number;
 	/** The system's own grade, from 0 to 3. It comes only with access to location. */

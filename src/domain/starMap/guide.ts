@@ -5,10 +5,10 @@ import { positionOf, separation, towards } from "../sky/vectors";
 import { bearingOn, boxAround, isOnMap, mayShow, overlap, project, type Box, type Lens } from "./lens";
 
 const WAYS = ["right", "down", "left", "up"] as const;
-export type Way = (typeof WAYS)[number];
+type Way = (typeof WAYS)[number];
 
 /** `bearing` is in radians, clockwise from the screen's right. */
-export type Guidance = { bearing: number; way: Way };
+type Guidance = { bearing: number; way: Way };
 
 const EDGE = 12;
 const AIMED = 3 * DEGREE;

@@ -1,7 +1,7 @@
 import { axesAt, distance, lensOf, middleOfMap, OVERSCAN, project, unproject, type Size, type View } from "./lens";
 
 /** A shift in points, and a turn in radians and a scaling about the middle of the map. */
-export type Slide = { x: number; y: number; angle: number; scale: number };
+type Slide = { x: number; y: number; angle: number; scale: number };
 
 /** Points that a corner of the map may be out at rest, or else as a multiple of its movement in the last frame. */
 const TOLERANCE = { atRest: 1, moving: 2 };

@@ -3,7 +3,7 @@ import type { Trip } from "../records/trip";
 import { searchBy } from "../search";
 import type { Phase } from "./status";
 
-export type TripSection = { key: "active" | "upcoming" | "completed"; data: readonly Trip[] };
+type TripSection = { key: "active" | "upcoming" | "completed"; data: readonly Trip[] };
 
 const search = searchBy<Trip>((trip) => `${trip.name} ${trip.campground} ${yearOf(trip.arrivalDate)}`);
 

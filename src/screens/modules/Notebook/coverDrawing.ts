@@ -23,7 +23,7 @@ const SCENERIES: Scenery[] = [
 	day("#F3D5D8", "#FCEBD8", ["#B9A9BE", "#8391A8", "#4F6B80", "#263F4F"], "#E4603C"),
 ];
 
-export type CoverDrawing = {
+type CoverDrawing = {
 	scenery: Scenery;
 	mirrored: boolean;
 	lake: boolean;

@@ -6,7 +6,7 @@ export const FIGURE_SIZE = { width: 300, height: 150 };
 export type Ink = "casualty" | "helper" | "action" | "paper";
 
 /** A path drawn with a round pen of that width, or filled where there is no width. */
-export type Mark = { ink: Ink; path: string; width?: number };
+type Mark = { ink: Ink; path: string; width?: number };
 
 const pen = (ink: Ink, width: number, path: string): Mark[] => [{ ink, path, width }];
 const fill = (ink: Ink, path: string): Mark[] => [{ ink, path }];

@@ -7,10 +7,10 @@ import { usePhotos } from "../usePhotos";
 import DrawnCover from "./DrawnCover";
 import PhotoImage from "./PhotoImage";
 
-type Props = { entry: NotebookEntry; copy: PhotoCopy; style: StyleProp<ViewStyle>; children?: ReactNode };
+type Props = { entry: NotebookEntry; copy: PhotoCopy; style: StyleProp<ViewStyle> };
 
 /** An entry's first photo, or a drawing if it has none. */
-export default function EntryCover({ entry, copy, style, children }: Props): ReactNode {
+export default function EntryCover({ entry, copy, style }: Props): ReactNode {
 	const styles = useStyles();
 	const photos = usePhotos(entry.id);
 	const cover = photos?.[0];
@@ -20,7 +20,6 @@ export default function EntryCover({ entry, copy, style, children }: Props): Rea
 		<View style={[styles.frame, style]}>
 			{cover && <PhotoImage name={cover.localUri} copy={copy} />}
 			{settled && photos && !cover && <DrawnCover seed={entry.siteName + entry.date} />}
-			{children}
 		</View>
 	);
 }
