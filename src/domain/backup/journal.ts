@@ -1,5 +1,7 @@
 import { yearOf } from "../calendar";
-import { byId, groupBy, sortBy } from "../lists";
+import { byId, groupBy } from "../lists";
+import { newestFirst } from "../notebook/browse";
+import { inOrder } from "../notebook/photos";
 import type { NotebookEntry, Photo } from "../records/notebook";
 import type { Trip } from "../records/trip";
 import { totalNights } from "../trips/status";
@@ -20,11 +22,8 @@ export type JournalWriter = (journal: Journal) => Iterable<string>;
 
 export function journalOf({ entries, trips, photos }: Snapshot): Journal {
 	const tripsById = byId(trips);
-	const albums = groupBy(
-		sortBy(photos, ({ sortOrder }) => sortOrder),
-		({ entryId }) => entryId,
-	);
-	const latestFirst = sortBy(entries, (entry) => entry.date + entry.createdAt).reverse();
+	const albums = groupBy(inOrder(photos), ({ entryId }) => entryId);
+	const latestFirst = newestFirst(entries);
 	const pages = latestFirst.map((entry) => ({
 		entry,
 		trip: tripsById.get(entry.tripId),

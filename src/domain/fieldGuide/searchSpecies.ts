@@ -1,7 +1,7 @@
-import { isNear, NOT, SHORTEST_MISSPELLING, termsOf } from "../terms";
 import { inLanguage, type Language } from "../language";
 import { sortBy } from "../lists";
 import { fold } from "../search";
+import { isNear, NOT, SHORTEST_MISSPELLING, termsOf } from "../terms";
 import { entryFor, linesOf, type Name } from "./searchIndex";
 import type { Species } from "./species";
 
