@@ -5,6 +5,7 @@ import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { isValid } from "date-fns/isValid";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
 import { times } from "./lists";
 
 /** A calendar day, YYYY-MM-DD. It has no time zone, and days compare as text. */
@@ -42,7 +43,7 @@ export function yearOf(day: Day): number {
 
 /** The first day of the month that lies `offset` months from the given day's. */
 export function monthOf(day: Day, offset = 0): Day {
-	return dayOf(addMonths(startOf(`${day.slice(0, 8)}01`), offset));
+	return dayOf(addMonths(startOfMonth(startOf(day)), offset));
 }
 
 /** A month as six rows of seven cells, blank outside the month. `weekStart` is 0 for Sunday. */
