@@ -4,7 +4,7 @@ import { axesAt, distance, lensOf, middleOfMap, OVERSCAN, project, unproject, ty
 type Slide = { x: number; y: number; angle: number; scale: number };
 
 /** Points that a corner of the map may be out at rest, or else as a multiple of its movement in the last frame. */
-const TOLERANCE = { atRest: 1, moving: 2 };
+const TOLERANCE = { atRest: 1, moving: 3 };
 /** A slide also tilts and swells the names, which counts as the error that it makes over this many points. */
 const NAME_LENGTH = 150;
 
@@ -39,4 +39,12 @@ export function needsRedraw(drawn: View, before: View, view: View, size: Size): 
 		speed = Math.max(speed, distance(project(lenses.before, direction), corner));
 	}
 	return error > Math.max(TOLERANCE.atRest, Math.min(TOLERANCE.moving * speed, OVERSCAN));
+}
+
+/** Points a frame at which a sweep begins and ends. The gap keeps a movement near either from flickering. */
+const SWEEP = { begins: 5, ends: 1 };
+
+export function isSweeping(before: View, view: View, size: Size, wasSweeping: boolean): boolean {
+	const { x, y } = slideBetween(before, view, size);
+	return Math.hypot(x, y) > (wasSweeping ? SWEEP.ends : SWEEP.begins);
 }

@@ -19,6 +19,8 @@ export type Chart = {
 	tags: Tag[];
 	glows: GlowSource[];
 	prominent: Star[];
+	/** All but the faintest class. */
+	plain: Star[];
 	textScale: number;
 };
 
@@ -55,8 +57,10 @@ export function chartOf(sky: Sky, { chosen, pointNames, textScale }: Choices): C
 		const tag = tagOf(sky, chosen, textScale);
 		tags.unshift({ ...tag, magnitude: -Infinity, clearance: ringRadius(chosen) || tag.clearance });
 	}
-	const prominent = sky.stars.filter(({ magnitude }) => magnitude < STAR_CLASSES[2].brighterThan);
-	return { sky, chosen, tags, glows: glowSources(sky), prominent, textScale };
+	const downTo = ({ brighterThan }: { brighterThan: number }): Star[] =>
+		sky.stars.filter(({ magnitude }) => magnitude < brighterThan);
+	const [prominent, plain] = [downTo(STAR_CLASSES[2]), downTo(STAR_CLASSES[4])];
+	return { sky, chosen, tags, glows: glowSources(sky), prominent, plain, textScale };
 }
 
 function pointer(size: Size, bearing: number): Pick<Frame, "ring" | "arrow"> {
@@ -66,8 +70,11 @@ function pointer(size: Size, bearing: number): Pick<Frame, "ring" | "arrow"> {
 	return { ring: { ...middle, radius: ARROW_RING }, arrow };
 }
 
-/** `covered` are the parts of the map that lie under controls. */
-export function drawFrame(chart: Chart, view: View, size: Size, covered: readonly Box[]): Frame {
+/**
+ * `covered` are the parts of the map that lie under controls. A `hasty` frame leaves out the glows and the faintest
+ * stars, which cost most to paint and cannot be followed in a fast sweep.
+ */
+export function drawFrame(chart: Chart, view: View, size: Size, covered: readonly Box[], hasty = false): Frame {
 	const { sky, chosen } = chart;
 	const local = lensOf(view, size);
 	const lens = turnLens(local, sky.fromHorizon);
@@ -87,8 +94,8 @@ export function drawFrame(chart: Chart, view: View, size: Size, covered: readonl
 		...skylinePaths(local),
 		...mark,
 		growth,
-		glows: glowsOf(lens, chart.glows, growth),
-		stars: starPaths(lens, sky.stars),
+		glows: hasty ? [] : glowsOf(lens, chart.glows, growth),
+		stars: starPaths(lens, hasty ? chart.plain : sky.stars),
 		lines: figuresPath(lens, sky.constellations, growth),
 		chosenLines: chosen && isFigure(chosen) ? figuresPath(lens, [chosen], growth) : "",
 		bodies,

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import AppText from "../../../../../components/AppText";
@@ -7,14 +7,22 @@ import { nearestPoint } from "../../../../../domain/starMap/compassPoints";
 import { space } from "../../../../../theme";
 import type { CameraRig } from "./cameraRig";
 import { useFloatingStyles } from "./floating";
-import { useCamera } from "./useCamera";
+
+/** A figure that changed on every frame could not be read. */
+const READING_MS = 250;
+
+const headingOf = (rig: CameraRig): number => Math.round(aimOf(rig.current().view.attitude).azimuth) % 360;
 
 type Props = { rig: CameraRig };
 
 export default function HeadingBadge({ rig }: Props): ReactNode {
 	const { t } = useTranslation();
 	const floating = useFloatingStyles();
-	const heading = useCamera(rig, ({ view }) => Math.round(aimOf(view.attitude).azimuth) % 360);
+	const [heading, setHeading] = useState(() => headingOf(rig));
+	useEffect(() => {
+		const timer = setInterval(() => setHeading(headingOf(rig)), READING_MS);
+		return () => clearInterval(timer);
+	}, [rig]);
 	return (
 		<AppText variant="smallStrong" center maxFontSizeMultiplier={1.4} style={[floating.pill, styles.badge]}>
 			{`${t(`starMap.points.${nearestPoint(heading)}`)} ${heading}°`}

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { aimOf } from "../../../../../domain/starMap/attitude";
 import type { Chart } from "../../../../../domain/starMap/drawing/frame";
-import type { Box, Size } from "../../../../../domain/starMap/lens";
-import { needsRedraw, slideBetween } from "../../../../../domain/starMap/slide";
+import { OVERSCAN, type Box, type Size } from "../../../../../domain/starMap/lens";
+import { isSweeping, needsRedraw, slideBetween } from "../../../../../domain/starMap/slide";
 import type { CameraRig } from "./cameraRig";
 import { useInks } from "./inks";
 import { positionText } from "./objectText";
@@ -22,10 +22,10 @@ export default function SkyView({ rig, chart, size, covered }: Props): ReactNode
 	const inks = useInks(chart.sky.light);
 	const view = useCamera(rig, (camera) => camera.view);
 	const before = useSyncExternalStore(rig.subscribe, rig.viewBefore);
-	const [drawn, setDrawn] = useState(view);
-	if (needsRedraw(drawn, before, view, size)) setDrawn(view);
+	const [{ drawn, hasty }, setPicture] = useState({ drawn: view, hasty: false });
+	if (needsRedraw(drawn, before, view, size)) setPicture({ drawn: view, hasty: isSweeping(before, view, size, hasty) });
 	useEffect(() => {
-		const timer = setTimeout(() => setDrawn(view), SETTLE_MS);
+		const timer = setTimeout(() => setPicture({ drawn: view, hasty: false }), SETTLE_MS);
 		return () => clearTimeout(timer);
 	}, [view]);
 
@@ -44,8 +44,8 @@ export default function SkyView({ rig, chart, size, covered }: Props): ReactNode
 
 	return (
 		<View accessible role="img" aria-label={label} style={[styles.window, bounds, { backgroundColor: inks.lowSky }]}>
-			<View style={[(drawn !== view || before !== view) && ownLayer, bounds, { transform }]}>
-				<SkyPicture view={drawn} chart={chart} size={size} covered={covered} inks={inks} />
+			<View style={[(drawn !== view || before !== view) && ownLayer, styles.sheet, { transform }]}>
+				<SkyPicture view={drawn} hasty={hasty} chart={chart} size={size} covered={covered} inks={inks} />
 			</View>
 		</View>
 	);
@@ -54,4 +54,7 @@ export default function SkyView({ rig, chart, size, covered }: Props): ReactNode
 /** Phones keep every view as a layer and ignore this. A browser would otherwise paint the picture for each slide. */
 const ownLayer: object = { willChange: "transform" };
 
-const styles = StyleSheet.create({ window: { position: "absolute", overflow: "hidden", pointerEvents: "none" } });
+const styles = StyleSheet.create({
+	sheet: { position: "absolute", left: -OVERSCAN, top: -OVERSCAN },
+	window: { position: "absolute", overflow: "hidden", pointerEvents: "none" },
+});
