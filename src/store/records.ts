@@ -1,5 +1,5 @@
 import { combineReducers, createAction, type Reducer } from "@reduxjs/toolkit";
-import { groupBy } from "../domain/lists";
+import { byId, groupBy } from "../domain/lists";
 import { recordsIn, type Change } from "../domain/records/change";
 import {
 	CHILD_COLLECTIONS,
@@ -27,10 +27,10 @@ export const groupsRead = createAction<{ collection: ChildCollection; groups: Gr
 export const recordsChanged = createAction<Change>("records/changed");
 
 function applied(records: readonly AnyRecord[], remove: readonly AnyRecord[], put: readonly AnyRecord[]): AnyRecord[] {
-	const byId = new Map(records.map((record) => [record.id, record]));
-	for (const { id } of remove) byId.delete(id);
-	for (const record of put) byId.set(record.id, record);
-	return [...byId.values()];
+	const next = byId(records);
+	for (const { id } of remove) next.delete(id);
+	for (const record of put) next.set(record.id, record);
+	return [...next.values()];
 }
 
 function keyedById(records: readonly AnyRecord[]): Record<string, AnyRecord> {

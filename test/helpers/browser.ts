@@ -14,10 +14,11 @@ export const PHONE = {
 	timezoneId: "America/Toronto",
 } satisfies BrowserContextOptions;
 
+/** The headless shell comes first because it opens a page in half the time. */
+const BROWSERS = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome", "chrome"];
+
 export function launchOptions(): LaunchOptions {
-	const onPath = ["chromium", "chromium-browser", "google-chrome", "chrome"].map((name) =>
-		which.sync(name, { nothrow: true }),
-	);
+	const onPath = BROWSERS.map((name) => which.sync(name, { nothrow: true }));
 	const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(Boolean);
 	if (!executablePath)
 		throw new Error("Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its program file.");

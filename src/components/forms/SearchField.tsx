@@ -4,6 +4,9 @@ import Icon from "../Icon";
 import IconButton from "../IconButton";
 import Input, { type InputProps } from "./Input";
 
+/** A list gets a search once it has this many rows, which is about a screenful. */
+export const SEARCH_FROM = 8;
+
 type Props = InputProps & { value: string; onChangeText(text: string): void };
 
 export default function SearchField(props: Props): ReactNode {

@@ -1,4 +1,6 @@
 import * as v from "valibot";
+import { byId } from "../../domain/lists";
+import { memoized } from "../../domain/memoized";
 import { COLLECTIONS, isChild, ownerOf, type AnyRecord, type Collection } from "../../domain/records/collections";
 import { wholeNumber } from "../../domain/records/fields";
 import { encode } from "./envelope";
@@ -18,16 +20,11 @@ export const pageListingSchema = v.object({
 });
 export type PageListing = v.InferOutput<typeof pageListingSchema>;
 
-type Contents = { records: Map<string, AnyRecord>; length: number };
+type Contents = { records: Map<string | undefined, AnyRecord>; length: number };
 type ReadPage = (key: string) => Promise<{ records: AnyRecord[]; length: number }>;
 
 /** Records never change in place, so each is turned into JSON once. */
-const jsonOf = new WeakMap<AnyRecord, string>();
-function toLine(record: AnyRecord): string {
-	let line = jsonOf.get(record);
-	if (line === undefined) jsonOf.set(record, (line = JSON.stringify(record)));
-	return line;
-}
+const toLine = memoized((record: AnyRecord) => JSON.stringify(record));
 
 /** Keeps track of which page holds each record of one collection, and which pages have changed. */
 export class PagedCollection {
@@ -124,7 +121,7 @@ export class PagedCollection {
 		if (known) return known;
 		try {
 			const { records, length } = await this.readPage(pageKey(this.collection, page.page));
-			const contents = { records: new Map(records.map((record) => [record.id, record])), length };
+			const contents = { records: byId(records), length };
 			for (const { id } of records) this.homes.set(id, contents);
 			this.loaded.set(page, contents);
 			this.unreachable.delete(page);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import AppText from "../../../../components/AppText";
-import SearchField from "../../../../components/forms/SearchField";
+import SearchField, { SEARCH_FROM } from "../../../../components/forms/SearchField";
 import { listProps } from "../../../../components/frame/listProps";
 import RowsCard from "../../../../components/RowsCard";
 import type { PlaceChoice } from "../../../../domain/sky/placeChoice";
@@ -13,8 +13,6 @@ import { selectTripsByPhase } from "../../../../store/selectors";
 import { selectTripsWithPlaces } from "../../../../store/skyPlace";
 import { layout, space } from "../../../../theme";
 import TripPlaceRow from "./TripPlaceRow";
-
-const SEARCH_FROM = 8;
 
 type Props = { chosenId?: string; onChoose(choice: PlaceChoice): void };
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SectionList, View } from "react-native";
 import Button from "../../../../components/Button";
 import EmptyState from "../../../../components/EmptyState";
-import SearchField from "../../../../components/forms/SearchField";
+import SearchField, { SEARCH_FROM } from "../../../../components/forms/SearchField";
 import LargeHeader from "../../../../components/frame/LargeHeader";
 import { listProps } from "../../../../components/frame/listProps";
 import Screen from "../../../../components/frame/Screen";
@@ -16,9 +16,6 @@ import { totalNights } from "../../../../domain/trips/status";
 import { useAll, useAppSelector, useIsEmpty } from "../../../../store/hooks";
 import { selectTripsByPhase } from "../../../../store/selectors";
 import { layout } from "../../../../theme";
-
-/** About a screenful. */
-const SEARCH_FROM = 8;
 
 export default function TripsScreen(): ReactNode {
 	const { t } = useTranslation();

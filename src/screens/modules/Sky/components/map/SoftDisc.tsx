@@ -1,6 +1,7 @@
-import { useId, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
+import { useSvgId } from "../../../../../components/scene/useSvgId";
 import type { Oval } from "../../../../../domain/starMap/drawing/glows";
 
 /** The `radius` at which each is painted, and its opacity at even steps from the middle to the edge. */
@@ -13,7 +14,7 @@ type Props = { disc: Oval; color: string; fade: keyof typeof FADES; opacity?: nu
 
 /** A gradient that is painted once and then only moved and scaled, which a phone leaves to its graphics chip. */
 export default function SoftDisc({ disc, color, fade, opacity = 1 }: Props): ReactNode {
-	const id = useId();
+	const id = useSvgId();
 	const { radius, steps } = FADES[fade];
 	const picture = useMemo(
 		() => (
