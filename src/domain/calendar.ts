@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { isValid } from "date-fns/isValid";
 import { lightFormat } from "date-fns/lightFormat";
@@ -30,7 +31,8 @@ export function shiftDay(day: Day, days: number): Day {
 }
 
 export function daysBetween(from: Day, to: Day): number {
-	return differenceInCalendarDays(startOf(to), startOf(from));
+	// A bare date is read as midnight UTC, where every day is as long as the next.
+	return differenceInMilliseconds(to, from) / millisecondsInDay;
 }
 
 export function dayOfMonth(day: Day): number {

@@ -5,6 +5,7 @@ import { guideTo } from "../../../src/domain/starMap/guide";
 import { distance, isOnMap, lensOf, overlap, project, turnLens, unproject } from "../../../src/domain/starMap/lens";
 import { pick } from "../../../src/domain/starMap/pick";
 import { objectsOf } from "../../../src/domain/starMap/skyNow";
+import { isSweeping } from "../../../src/domain/starMap/slide";
 import {
 	CAMP,
 	chart,
@@ -174,4 +175,25 @@ describe("the way to an object", () => {
 		expect(arrow).toBeUndefined();
 		expect(ring).toMatchObject(spotOf("Polaris", facing(10, 40)));
 	});
+});
+
+test("a fast sweep keeps the lines, the plain stars and the first names", () => {
+	const [full, hasty] = [false, true].map((fast) => drawFrame(WINTER_CHART, facing(180, 40, 110), PHONE, [], fast));
+	expect([full.glows.length > 0, full.stars.at(-1) !== "", full.labels.length > 8]).toEqual([true, true, true]);
+	expect(hasty).toEqual({
+		...full,
+		glows: [],
+		stars: [...full.stars.slice(0, -1), ""],
+		labels: full.labels.slice(0, 8),
+	});
+});
+
+test("a sweep begins at a brisk turn, and lasts until the turn has all but stopped", () => {
+	const sweeping = (degrees, was) => isSweeping(facing(0, 0), facing(degrees, 0), PHONE, was);
+	expect([sweeping(0.5, false), sweeping(2, false), sweeping(0.5, true), sweeping(0.05, true)]).toEqual([
+		false,
+		true,
+		true,
+		false,
+	]);
 });

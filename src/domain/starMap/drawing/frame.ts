@@ -71,8 +71,8 @@ function pointer(size: Size, bearing: number): Pick<Frame, "ring" | "arrow"> {
 }
 
 /**
- * `covered` are the parts of the map that lie under controls. A `hasty` frame leaves out the glows and the faintest
- * stars, which cost most to paint and cannot be followed in a fast sweep.
+ * `covered` are the parts of the map that lie under controls. A `hasty` frame leaves out the glows, the faintest
+ * stars and the lesser names, which cost most to draw and cannot be followed in a fast sweep.
  */
 export function drawFrame(chart: Chart, view: View, size: Size, covered: readonly Box[], hasty = false): Frame {
 	const { sky, chosen } = chart;
@@ -99,6 +99,6 @@ export function drawFrame(chart: Chart, view: View, size: Size, covered: readonl
 		lines: figuresPath(lens, sky.constellations, growth),
 		chosenLines: chosen && isFigure(chosen) ? figuresPath(lens, [chosen], growth) : "",
 		bodies,
-		labels: placeLabels(lens, chart.tags, { growth, covered, discs }),
+		labels: placeLabels(lens, chart.tags, { growth, covered, discs, hasty }),
 	};
 }

@@ -26,7 +26,7 @@ export type Tag = {
 export type Label = Box & { tag: Tag };
 
 const ALWAYS = -Infinity;
-const MOST_LABELS = 24;
+const MOST_LABELS = { usual: 24, hasty: 8 };
 const FIRST_MAGNITUDE = 1.6;
 const POLARIS = "HR 424";
 /** A constellation is named as early as a star this much brighter than its own brightest. */
@@ -86,10 +86,10 @@ export function tagsOf(sky: Sky, pointNames: Record<CompassPoint, string>, textS
 	];
 }
 
-type Room = { growth: number; covered: readonly Box[]; discs: readonly Disc[] };
+type Room = { growth: number; covered: readonly Box[]; discs: readonly Disc[]; hasty: boolean };
 
 /** Gives each name in turn the first free spot by its object, and leaves out those that find none. */
-export function placeLabels(lens: Lens, tags: readonly Tag[], { growth, covered, discs }: Room): Label[] {
+export function placeLabels(lens: Lens, tags: readonly Tag[], { growth, covered, discs, hasty }: Room): Label[] {
 	// Magnitude 2 on a phone at the usual zoom, and one more each time that the scale doubles.
 	const faintest = 2 + Math.log2(lens.scale / 730);
 	const nearest = Math.cos(lens.reach);
@@ -119,7 +119,7 @@ export function placeLabels(lens: Lens, tags: readonly Tag[], { growth, covered,
 			spot(-width, gap);
 		if (!label) continue;
 		taken.push(label);
-		if (labels.push(label) === MOST_LABELS) break;
+		if (labels.push(label) === MOST_LABELS[hasty ? "hasty" : "usual"]) break;
 	}
 	return labels;
 }
