@@ -3,6 +3,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import type { ArchiveService, PickedFile } from "../services/archive";
 import { newId } from "./ids";
+import { pickerClosed } from "./pickerClosed";
 
 /** Another app may still be reading a shared file after the sheet has closed, so it goes only when the next one comes. */
 function emptyFolder(): Directory {
@@ -58,7 +59,7 @@ export const deviceArchive: ArchiveService = {
 	},
 	async pick() {
 		// Mail and chat apps label a zip in many ways, and a filter would grey it out.
-		const { result } = await File.pickFileAsync({ mimeTypes: ["*/*"] });
+		const { result } = await File.pickFileAsync({ mimeTypes: ["*/*"] }).finally(pickerClosed);
 		return result ? openPicked(result) : undefined;
 	},
 };

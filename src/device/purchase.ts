@@ -12,7 +12,9 @@ import type { ConnectPurchase, PremiumCache, PurchaseResult, PurchaseService } f
 
 const failure = async (): Promise<"error"> => "error";
 
-function sellThrough(billing: StoreBilling, cache: PremiumCache): Pick<PurchaseService, "buy" | "restore"> {
+type Seller = Pick<PurchaseService, "buy" | "restore">;
+
+function sellThrough(billing: StoreBilling, grant: PremiumCache["grant"]): Seller {
 	/** Premium is on the disk and the store knows it, so there is nothing left to catch up on. */
 	let settled = false;
 	/** By purchase id, because Play reports a purchase twice: as the sheet's answer and as an event. */
@@ -33,7 +35,7 @@ function sellThrough(billing: StoreBilling, cache: PremiumCache): Pick<PurchaseS
 	async function receive(reply: StoreReply): Promise<Standing> {
 		const standing = standingOf(reply);
 		// Finishing needs the network, and a camper who has paid is not kept waiting for it.
-		if (standing === "owned" && (await cache.grant())) void settle(reply);
+		if (standing === "owned" && (await grant())) void settle(reply);
 		return standing;
 	}
 
@@ -71,9 +73,21 @@ function sellThrough(billing: StoreBilling, cache: PremiumCache): Pick<PurchaseS
 	return { buy: () => buy().catch(failure), restore: () => restore().catch(failure) };
 }
 
-/** Its listeners last as long as the app, so it is called once. */
+/**
+ * Android can rebuild the app, and its store, in a JavaScript runtime that lives on, even behind the payment sheet. A
+ * seller's listeners last as long as the runtime, so there is only one, and it grants to the newest cache.
+ */
+const connections = new WeakMap<StoreBilling, { seller: Seller; cache: PremiumCache }>();
+
+function sellerFor(billing: StoreBilling, cache: PremiumCache): Seller {
+	const grant = (): Promise<boolean> => (connections.get(billing)?.cache ?? cache).grant();
+	const seller = connections.get(billing)?.seller ?? sellThrough(billing, grant);
+	connections.set(billing, { seller, cache });
+	return seller;
+}
+
 export const connectStorePurchase: ConnectPurchase = (cache) => {
 	const billing = loadStoreBilling();
-	const actions = billing ? sellThrough(billing, cache) : { buy: failure, restore: failure };
+	const actions = billing ? sellerFor(billing, cache) : { buy: failure, restore: failure };
 	return { ...actions, isOwned: () => cache.isOwned() };
 };

@@ -1,5 +1,6 @@
 import * as ImagePicker from "expo-image-picker";
 import type { PhotoService, PickProblem } from "../../services/photos";
+import { pickerClosed } from "../pickerClosed";
 import { isDiskFull } from "./folder";
 
 /** Android 7 to 9 also ask for storage when the camera opens, and report a refusal as an error. */
@@ -28,7 +29,7 @@ export const devicePicker: Pick<PhotoService, "pick" | "interruptedPick"> = {
 	async pick(source, limit) {
 		// Said before the shutter: a photo taken here is in no gallery to be fetched from later.
 		if (isDiskFull()) return "diskFull";
-		return (source === "camera" ? takePhoto() : chooseFromGallery(limit)).catch(problemOf);
+		return (source === "camera" ? takePhoto() : chooseFromGallery(limit)).catch(problemOf).finally(pickerClosed);
 	},
 	interruptedPick: () =>
 		ImagePicker.getPendingResultAsync().then((result) => {

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import * as Location from "expo-location";
-import { Linking, Share, Text, View } from "react-native";
+import { Linking, Platform, Share, Text, View } from "react-native";
 import { validate } from "uuid";
 import DevicePager from "../../../src/device/DevicePager";
 import { newId } from "../../../src/device/ids";
@@ -41,11 +41,21 @@ test("location asks for GPS and never for network location", async () => {
 	const onFix = jest.fn();
 	const stop = await deviceLocation.watch(onFix);
 	const [options, report] = Location.watchPositionAsync.mock.calls[0];
-	report({ coords: { latitude: 45, longitude: -75, accuracy: 5 }, timestamp: 1000 });
+	const time = Date.now();
+	report({ coords: { latitude: 45, longitude: -75, accuracy: 5 }, timestamp: time });
 	stop();
 	expect(options).toEqual({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false });
-	expect(onFix).toHaveBeenCalledWith({ latitude: 45, longitude: -75, time: 1000 });
+	expect(onFix).toHaveBeenCalledWith({ latitude: 45, longitude: -75, time });
 	expect(remove).toHaveBeenCalled();
+});
+
+test("the old position with which iOS opens a watch is not taken for a fix", async () => {
+	Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+	const onFix = jest.fn();
+	await deviceLocation.watch(onFix);
+	const [, report] = Location.watchPositionAsync.mock.lastCall;
+	report({ coords: { latitude: 45, longitude: -75 }, timestamp: Date.now() - 3_600_000 });
+	expect(onFix).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
 });
 
 test("text and numbers are handed to the phone's own apps", async () => {

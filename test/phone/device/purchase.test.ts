@@ -167,6 +167,21 @@ describe("catching up", () => {
 	});
 });
 
+test("a payment that ends after the app was rebuilt is granted to the new store alone", async () => {
+	let pay;
+	const first = await launch({ purchase: () => new Promise((resolve) => (pay = resolve)) });
+	void first.service.buy();
+	const grant = answers(true);
+	connectStorePurchase({ isOwned: () => false, grant });
+
+	pay(paid);
+	await first.emit(paid);
+	expect(grant).toHaveBeenCalled();
+	expect(first.write).not.toHaveBeenCalled();
+	expect(first.native.addListener).toHaveBeenCalledTimes(1);
+	expect(first.native.finish).toHaveBeenCalledTimes(1);
+});
+
 test.each([false, true])("without the native module it fails, and the cache stays %p", async (owned) => {
 	requireOptionalNativeModule.mockReturnValue(null);
 	const grant = jest.fn();
