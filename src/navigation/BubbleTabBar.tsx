@@ -1,25 +1,15 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useEffect, useState, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useKeyboardIsUp } from "../components/frame/useKeyboardIsUp";
 import { layout, radius, space, themedStyles } from "../theme";
 import BubbleTab, { BUBBLE_RISE, type TabName } from "./BubbleTab";
-
-function useKeyboardIsUp(): boolean {
-	const [up, setUp] = useState(false);
-	useEffect(() => {
-		// Only iOS sends the first of each pair.
-		const events = ["keyboardWillShow", "keyboardDidShow", "keyboardWillHide", "keyboardDidHide"] as const;
-		const listeners = events.map((event) => Keyboard.addListener(event, () => setUp(event.endsWith("Show"))));
-		return () => listeners.forEach((listener) => listener.remove());
-	}, []);
-	return up;
-}
 
 export default function BubbleTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 	const styles = useStyles();
 	if (useKeyboardIsUp()) return null;
 	return (
-		<View style={styles.clearance}>
+		<View style={[styles.clearance, { paddingLeft: insets.left, paddingRight: insets.right }]}>
 			<View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.xs) }]}>
 				{state.routes.map(({ key, name }, index) => (
 					<BubbleTab

@@ -1,4 +1,5 @@
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, configure, render, screen, userEvent, within } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import App from "../../App";
 import DevicePager from "../../src/device/DevicePager";
 import type { Plan } from "../../src/domain/records/change";
@@ -52,8 +53,26 @@ export async function openApp({
 	return services;
 }
 
+/** Reports each hidden modal as gone, which iOS does and Jest's Modal does not. */
+export async function finishHiding() {
+	const hidden = screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible === false);
+	await act(async () => hidden.forEach(({ props }) => props.onDismiss()));
+}
+
+/** A covered sheet's aria-hidden, which a phone's Modal drops, would hide the dialog inside it from a plain query. */
+export function control(name: string | RegExp, role = "button") {
+	const [, dialogOverSheet] = screen.UNSAFE_queryAllByType(Modal);
+	configure({ defaultIncludeHiddenElements: !!dialogOverSheet });
+	try {
+		return (dialogOverSheet ? within(dialogOverSheet) : screen).getAllByRole(role, { name }).at(-1);
+	} finally {
+		configure({ defaultIncludeHiddenElements: false });
+	}
+}
+
 export async function tap(name: string | RegExp, role = "button") {
-	await userEvent.press(screen.getAllByRole(role, { name }).at(-1));
+	await userEvent.press(control(name, role));
+	await finishHiding();
 	await pass();
 }
 

@@ -45,5 +45,6 @@ test("a trip goes from an empty Home to a rated notebook entry, across restarts"
 	await tap("Notebook, locked");
 	expect(screen.getByText("1 entry is waiting for you")).toBeOnTheScreen();
 	await tap("Buy");
-	expect(screen.getByRole("button", { name: /^Lake of Two Rivers.*4 stars/ })).toBeOnTheScreen();
+	const entry = screen.getByRole("button", { name: /^Lake of Two Rivers/ });
+	expect(entry).toContainElement(screen.getByLabelText("4 stars"));
 });

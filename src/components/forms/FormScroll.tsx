@@ -1,10 +1,12 @@
-import { createContext, useEffect, useRef, useState, type ReactNode } from "react";
+import { createContext, useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { layout, space } from "../../theme";
 
 /** The views that a form may need to bring into sight. */
 type Marks = Record<"invalid" | "focused", Set<View>>;
 export const FormMarksContext = createContext<Marks | undefined>(undefined);
+/** For a box that grows as it is typed in. iOS keeps the cursor in sight within the box, but not within the form. */
+export const RevealFocusedContext = createContext<(() => void) | undefined>(undefined);
 
 type Props = {
 	/** How many times Save was tried. Each new try scrolls to the first error. */ attempts?: number;
@@ -26,6 +28,7 @@ export default function FormScroll({ attempts = 0, children }: Props): ReactNode
 	const scroller = useRef<ScrollView>(null);
 	const content = useRef<View>(null);
 	const offset = useRef(0);
+	const height = useRef(Infinity);
 	const [marks] = useState<Marks>({ invalid: new Set(), focused: new Set() });
 
 	useEffect(() => {
@@ -36,11 +39,11 @@ export default function FormScroll({ attempts = 0, children }: Props): ReactNode
 	}, [attempts, marks]);
 
 	// The keyboard makes this view shorter, which can leave the focused field below it.
-	const revealFocused = async (height: number): Promise<void> => {
+	const revealFocused = useCallback(async (): Promise<void> => {
 		const [span] = await measureAll(marks.focused, content.current);
-		if (!span || span.bottom <= offset.current + height) return;
-		scroller.current?.scrollTo({ y: Math.min(span.top, span.bottom + space.md - height) });
-	};
+		if (!span || span.bottom <= offset.current + height.current) return;
+		scroller.current?.scrollTo({ y: Math.min(span.top, span.bottom + space.md - height.current) });
+	}, [marks]);
 
 	return (
 		<ScrollView
@@ -48,10 +51,15 @@ export default function FormScroll({ attempts = 0, children }: Props): ReactNode
 			keyboardShouldPersistTaps="handled"
 			scrollEventThrottle={100}
 			onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-			onLayout={({ nativeEvent }) => revealFocused(nativeEvent.layout.height)}
+			onLayout={({ nativeEvent }) => {
+				height.current = nativeEvent.layout.height;
+				void revealFocused();
+			}}
 		>
 			<View ref={content} collapsable={false} style={styles.content}>
-				<FormMarksContext value={marks}>{children}</FormMarksContext>
+				<FormMarksContext value={marks}>
+					<RevealFocusedContext value={revealFocused}>{children}</RevealFocusedContext>
+				</FormMarksContext>
 			</View>
 		</ScrollView>
 	);

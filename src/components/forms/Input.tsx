@@ -1,7 +1,9 @@
-import { useRef, useState, type ReactNode, type Ref } from "react";
+import { use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import { fonts, space, themedStyles, typeScale, usePalette } from "../../theme";
 import { useBoxStyles } from "./boxStyles";
+import { RevealFocusedContext } from "./FormScroll";
+import { useAutoFocus } from "./useAutoFocus";
 import { useFormMark } from "./useFormMark";
 
 export type InputProps = Omit<TextInputProps, "style"> & {
@@ -22,6 +24,8 @@ export default function Input({
 	left,
 	right,
 	style,
+	autoFocus,
+	ref,
 	onFocus,
 	onBlur,
 	...props
@@ -30,13 +34,19 @@ export default function Input({
 	const box = useBoxStyles();
 	const styles = useStyles();
 	const view = useRef<View>(null);
+	const input = useRef<TextInput>(null);
+	useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+	const focusesAtOnce = useAutoFocus(input, autoFocus);
 	const [focused, setFocused] = useState(false);
 	useFormMark(view, "focused", focused);
+	const reveal = use(RevealFocusedContext);
 	return (
 		<View ref={view} style={[box.box, focused && box.focused, invalid && box.invalid, !!right && styles.flush, style]}>
 			{left}
 			<TextInput
+				ref={input}
 				aria-label={label}
+				autoFocus={focusesAtOnce}
 				keyboardAppearance={palette.dark ? "dark" : "light"}
 				placeholderTextColor={palette.muted}
 				cursorColor={palette.accent}
@@ -44,6 +54,7 @@ export default function Input({
 				selectionHandleColor={palette.accent}
 				maxFontSizeMultiplier={2}
 				disableFullscreenUI
+				onLayout={props.multiline ? () => focused && reveal?.() : undefined}
 				{...props}
 				onFocus={(event) => {
 					setFocused(true);

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout, usePalette } from "../../theme";
 import NoticeBar from "./NoticeBar";
 import StorageBanner from "./StorageBanner";
+import { useKeyboardIsUp } from "./useKeyboardIsUp";
 
 type Props = {
 	header?: ReactNode;
@@ -16,11 +17,12 @@ type Props = {
 export default function Screen({ header, footer, children }: Props): ReactNode {
 	const { left, right, bottom } = useSafeAreaInsets();
 	const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+	const aboveKeyboard = useKeyboardIsUp();
 	const frame = {
 		backgroundColor: usePalette().page,
 		paddingLeft: left,
 		paddingRight: right,
-		paddingBottom: aboveTabs ? 0 : bottom,
+		paddingBottom: aboveTabs || aboveKeyboard ? 0 : bottom,
 	};
 	return (
 		<View style={[layout.fill, frame]}>

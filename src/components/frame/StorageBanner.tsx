@@ -10,6 +10,7 @@ import AppText from "../AppText";
 import Button from "../Button";
 import Icon from "../Icon";
 import { useDialogs } from "../overlays/useDialogs";
+import { useAnnouncement } from "./useAnnouncement";
 
 /** Stays on screen for as long as something is wrong with the camper's data. */
 export default function StorageBanner(): ReactNode {
@@ -18,7 +19,9 @@ export default function StorageBanner(): ReactNode {
 	const dispatch = useAppDispatch();
 	const dialogs = useDialogs();
 	const problem = useAppSelector(selectStorageProblem);
-	if (!useIsFocused() || !problem) return null;
+	const text = useIsFocused() && problem ? t(`storage.${problem}`) : undefined;
+	useAnnouncement(text);
+	if (!text) return null;
 
 	const abandon = async (): Promise<void> => {
 		const { title, message, action } = t("storage.abandon", { returnObjects: true });
@@ -30,11 +33,11 @@ export default function StorageBanner(): ReactNode {
 	);
 
 	return (
-		<View role="alert" style={styles.banner}>
+		<View role="alert" aria-live="assertive" style={styles.banner}>
 			<View style={styles.message}>
 				<Icon name="warning" tone="danger" size={20} />
 				<AppText variant="small" style={layout.fill}>
-					{t(`storage.${problem}`)}
+					{text}
 				</AppText>
 			</View>
 			<View style={styles.actions}>

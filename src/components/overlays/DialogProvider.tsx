@@ -1,36 +1,31 @@
 import { useMemo, useState, type ReactNode } from "react";
-import { Keyboard } from "react-native";
-import { DialogHostContext, OpenDialogContext, type DialogHost } from "./dialogContext";
-
-/** iOS drops a sheet or picker that is presented while a dialog is still being taken down. */
-const TAKEDOWN_MS = 50;
+import { DialogHostContext, OnHiddenContext, OpenDialogContext, type DialogHost } from "./dialogContext";
+import { createPresenter, type Shown } from "./presenter";
 
 type Props = { children: ReactNode };
 
 export default function DialogProvider({ children }: Props): ReactNode {
-	const [dialog, setDialog] = useState<ReactNode>();
+	const [shown, show] = useState<Shown>();
 	const [outlets, setOutlets] = useState<string[]>([]);
-	const [host] = useState<DialogHost>({
-		present: (render) =>
-			new Promise((resolve) => {
-				Keyboard.dismiss();
-				setDialog(
-					render((value) => {
-						setDialog(undefined);
-						setTimeout(() => resolve(value), TAKEDOWN_MS);
-					}),
-				);
-			}),
+	const [host] = useState<DialogHost>(() => ({
+		present: createPresenter(show),
 		addOutlet(id) {
 			setOutlets((others) => [...others, id]);
 			return () => setOutlets((all) => all.filter((each) => each !== id));
 		},
-	});
-	const open = useMemo(() => ({ dialog, outlet: outlets.at(-1) }), [dialog, outlets]);
+	}));
+	const open = useMemo(() => {
+		const dialog = shown && (
+			<OnHiddenContext key={shown.turn} value={shown.onHidden}>
+				{shown.dialog}
+			</OnHiddenContext>
+		);
+		return { dialog, outlet: outlets.at(-1) };
+	}, [shown, outlets]);
 	return (
 		<DialogHostContext value={host}>
 			<OpenDialogContext value={open}>{children}</OpenDialogContext>
-			{!open.outlet && dialog}
+			{!open.outlet && open.dialog}
 		</DialogHostContext>
 	);
 }

@@ -1,8 +1,11 @@
-import { useEffect, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
+import { use, useEffect, useLayoutEffect, useState, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, radius, space, themedStyles } from "../../theme";
+import { ModalShownContext } from "../forms/useAutoFocus";
+import { useKeyboardIsUp } from "../frame/useKeyboardIsUp";
+import { OnHiddenContext } from "./dialogContext";
 
 type Props = {
 	label: string;
@@ -19,7 +22,12 @@ const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"] as const;
 /** The base of sheets and dialogs: a panel over the dimmed screen, clear of the keyboard and the system bars. */
 export default function Layer({ label, place, onClose, covered, children }: Props): ReactNode {
 	const styles = useStyles();
-	const { top, bottom, left, right } = useSafeAreaInsets();
+	const { top, left, right, ...insets } = useSafeAreaInsets();
+	const bottom = useKeyboardIsUp() ? 0 : insets.bottom;
+	const onHidden = use(OnHiddenContext);
+	const [shown, setShown] = useState(false);
+	// KeyboardAvoidingView knows nothing of a keyboard that was up before it mounted.
+	useLayoutEffect(() => void (Keyboard.isVisible() && Keyboard.dismiss()), []);
 	const rise = useSharedValue<number>(space.xl);
 	useEffect(() => rise.set(withTiming(0, { duration: 160 })), [rise]);
 	const rising = useAnimatedStyle(() => ({ transform: [{ translateY: rise.get() }] }));
@@ -33,6 +41,9 @@ export default function Layer({ label, place, onClose, covered, children }: Prop
 			aria-label={label}
 			aria-hidden={covered}
 			supportedOrientations={[...ORIENTATIONS]}
+			visible={!onHidden}
+			onShow={() => setShown(true)}
+			onDismiss={onHidden}
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -47,7 +58,7 @@ export default function Layer({ label, place, onClose, covered, children }: Prop
 							rising,
 						]}
 					>
-						{children}
+						<ModalShownContext value={shown}>{children}</ModalShownContext>
 					</Animated.View>
 				</View>
 			</KeyboardAvoidingView>

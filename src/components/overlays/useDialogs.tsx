@@ -20,7 +20,7 @@ export function useDialogs(): Dialogs {
 	return useMemo(() => {
 		if (!present) throw new Error("useDialogs needs a DialogProvider");
 		const confirm = (question: Question): Promise<boolean> =>
-			present((answer) => <ConfirmDialog {...question} onAnswer={answer} />);
+			present((answer) => <ConfirmDialog {...question} onAnswer={answer} />, false);
 		return {
 			present,
 			confirm,

@@ -18,7 +18,8 @@ export default function ThemeProvider({ children }: Props): ReactNode {
 	return (
 		<PaletteContext value={palette}>
 			<StatusBar style={barContent} />
-			<NavigationBar style={barContent} />
+			{/* Without a value of its own, the bar would stay hidden after the screen that hid it has gone. */}
+			<NavigationBar style={barContent} hidden={false} />
 			{children}
 		</PaletteContext>
 	);
