@@ -11,12 +11,16 @@ export type TypedIngredient = TypedAmount & { name: string };
 type Taken = TypedAmount & { rest: string; sure: boolean };
 
 const LONGEST_LINE = 200;
-const LIST_MARKS = /^(?:[-–—](?![\d.,¼-¾⅐-⅞]) ?|[*•·◦▪☐☑✓✔] ?|\[[ x]?\] ?|\d{1,2}[.)] )+/i;
+const LIST_MARKS = /^(?:[-–—](?![\d.,¼-¾⅐-⅞]) ?|[*•·◦‣⁃●○▪□☐☑✅✓✔]\ufe0f? ?|\[[ x]?\] ?|\d{1,2}[.)] )+/i;
 const TIMES = /^ ?(?:[×*]|x(?=[ \d]|$)) ?/i;
 const TIMES_AFTER = /^[×*x] ?(\d+)( .*|)$/i;
 const ASIDE = /^\(([^)]*)\)(.*)/;
 const RANGE = /\b\d+(?: [-–] | (?:to|or|à|ou|a|o) )\d/i;
 const HALF = /^(?:half(?: an?)?|(?:une? )?demie?|medi[oa])[ -]/i;
+const QUARTER = /^(?:a quarter|un quart|un cuarto) /i;
+/** A lone "t" is a teaspoon in English, but a cup in "1 t. de farine". */
+const SHORT_CUP = /^ ?t\.?(?= d(?:e |['’]))/i;
+const ROUGHLY = /(^| )(?:[~≈±] ?|(?:about|approx\.?|environ|env\.?|aprox\.?) )(?=[\d¼-¾⅐-⅞])/i;
 const ONE = /^(?:an?|one|un[ea]?) /i;
 const AND_A_HALF = /^ ?(?:and a half|et demie?|y medi[oa])(?: |$)/i;
 const OF = /^(?:(?:of|de) |d['’] ?)/i;
@@ -38,12 +42,13 @@ function withHalf([quantity, rest]: [string, string]): [quantity: string, rest: 
 
 /** "500 g", "half a cup" or "1 taza y media". */
 function takeMeasure(text: string): Taken | undefined {
-	const inDigits = text.replace(HALF, "½ ").replace(ONE, "1 ");
+	const inDigits = text.replace(HALF, "½ ").replace(QUARTER, "¼ ").replace(ONE, "1 ");
 	const number = LEADING_NUMBER.exec(inDigits)?.[0];
 	// In "a 400 g tin", the article is no digit of the number.
 	if (!number || (inDigits !== text && number.length > 1)) return undefined;
 	const [counted, afterNumber] = withHalf([number, inDigits.slice(number.length)]);
-	const word = afterNumber.startsWith("-") ? undefined : takeUnit(afterNumber.replace(/^ (?:of an?|de) /i, ""));
+	const fromUnit = afterNumber.replace(/^ (?:of an?|de) /i, "").replace(SHORT_CUP, "cup");
+	const word = afterNumber.startsWith("-") ? undefined : takeUnit(fromUnit);
 	if (!word) return undefined;
 	const [quantity, rest] = withHalf([counted, word.rest]);
 	const scaled = word.times === 1 ? quantity : product(quantity, String(word.times));
@@ -113,9 +118,10 @@ export function readIngredient(typed: string): TypedIngredient {
 	const text = tidyFigures(typed).replace(LIST_MARKS, "");
 	const whole: TypedIngredient = { name: text, quantity: "", unit: "none" };
 	if (text.length > LONGEST_LINE || RANGE.test(text)) return whole;
-	const readings = [takeAmount(text), takeLastAmount(text)].filter((reading) => reading !== undefined);
+	const exact = text.replace(ROUGHLY, "$1");
+	const readings = [takeAmount(exact), takeLastAmount(exact)].filter((reading) => reading !== undefined);
 	const taken = readings.find(({ sure }) => sure) ?? readings[0];
 	if (!taken) return whole;
 	const name = taken.rest.replace(/^[ ,;:=)–—-]+|[ ,;:=(×–—-]+$/g, "");
-	return { name: text.startsWith(name) ? name : name.replace(OF, ""), quantity: taken.quantity, unit: taken.unit };
+	return { name: exact.startsWith(name) ? name : name.replace(OF, ""), quantity: taken.quantity, unit: taken.unit };
 }

@@ -18,7 +18,7 @@ const WORDS: [words: string, unit: Unit, times?: number][] = [
 	["lb, pound, livre, libra", "lb"],
 	["fl oz, fluid oz, fluid ounce, oz liq, oz fl, once liquide, onces liquides, onza líquida, onzas líquidas", "floz"],
 	["pc, pce, piece, ea, each, unit, unité, morceau, morceaux, mcx, pz, pza, pieza, ud, unidad, unidades", "pcs"],
-	["dozen, doz, douzaine, docena", "pcs", 12],
+	["dozen, doz, dz, douz, douzaine, docena", "pcs", 12],
 	["cup, tasse, taza", "cup"],
 	[`tbsp, tbs, tbl, tablespoon, cda, cucharada, cucharada sopera, cucharadas soperas, cs`, "tbsp"],
 	[spoons("s", "soupe", "table"), "tbsp"],
