@@ -1,5 +1,5 @@
 import { expect, test } from "./fixtures";
-import { addItem, openWeekend, planMeal } from "./mealSteps";
+import { addItem, mealCell, openWeekend, planMeal } from "./mealSteps";
 
 for (const units of ["metric", "imperial"]) {
 	test.describe(`with ${units} units`, () => {
@@ -94,4 +94,25 @@ test("the list is filtered, traced to its meals, shared and reset", async ({ app
 	await app.tap("More actions");
 	await app.tap("Reset ticks");
 	await expect(app.text("apples 4 pcs")).toBeVisible();
+});
+
+test("a pasted recipe and a pasted shopping list add up, and the list can be undone", async ({ app }) => {
+	await openWeekend(app);
+	await mealCell(app, "Dinner, Friday").click();
+	await app.type("Title", "Curry");
+	await app.type("Ingredient 1", "2 onions");
+	await app.tap("Paste ingredients");
+	await app.type("One item a line", "Ingredients:\n• Rice 500 g\n• Salt");
+	await app.tap("Add 2 items");
+	await expect(app.field("Quantity 2")).toHaveValue("500");
+	await app.tap("Save");
+	await app.tab("Grocery");
+	await app.tap("More actions");
+	await app.tap("Paste a list");
+	await app.type("One item a line", "rice 0,7 kg\nonions x3");
+	await app.tap("Add 2 items");
+	await expect(app.text("rice 1.2 kg")).toBeVisible();
+	await expect(app.text("onions × 5")).toBeVisible();
+	await app.tap("Undo");
+	await expect(app.text("rice 500 g")).toBeVisible();
 });

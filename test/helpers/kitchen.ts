@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { groceryLines, mealNeeds } from "../../src/domain/grocery/lines";
-import { addManualItem } from "../../src/domain/grocery/plans";
+import { addManualItems } from "../../src/domain/grocery/plans";
 import { mealFormSchema, readLine } from "../../src/domain/meals/form";
 import { saveMeal } from "../../src/domain/meals/plans";
 import { BLANK_ROW } from "../../src/domain/meals/rows";
@@ -40,7 +40,7 @@ export async function openKitchen() {
 		store,
 		plan: (day: number, title: string, ...typed: string[]) =>
 			run(store, saveMeal(TRIP, dinner(day), mealValues(title, typed))),
-		add: (typed: string, units = "metric") => run(store, addManualItem(TRIP, readLine(typed), units)),
+		add: (typed: string, units = "metric") => run(store, addManualItems(TRIP, [readLine(typed)], units)),
 		list: () => listOf(store),
 	};
 }

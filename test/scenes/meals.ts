@@ -17,6 +17,8 @@ const freeDinner: Step = (app, t) =>
 		.click();
 const newMeal = (...steps: Step[]): Step => on("Meals", CANOE, freeDinner, ...steps);
 
+const NOTE = "Épicerie\n\n- [x] Glace 2,5 kg\n- [ ] 1 ½ t. de farine\n- [ ] Eau 1,500 ml\n- [ ] 12 œufs\n- [ ] Sel";
+
 export const mealsScenes: Scene[] = [
 	{ name: "meals-empty", query: "seed=demo", reach: on("Meals", PERSEIDS) },
 	{ name: "meals-grid", query: "seed=camp", reach: fromHome("meals") },
@@ -64,6 +66,15 @@ export const mealsScenes: Scene[] = [
 		name: "meal-longest",
 		query: "seed=longest",
 		reach: fromHome("meals", (app, t) => app.tap(new RegExp(`^${t("meals.slots.dinner")},.*Expédition`))),
+	},
+	{ name: "meal-paste", query: "seed=demo", reach: newMeal((app, t) => app.tap(t("meals.paste.title"))) },
+	{
+		name: "grocery-paste",
+		query: "seed=demo",
+		reach: on("Grocery", PERSEIDS, async (app, t) => {
+			await app.tap(t("checklists.paste.title"));
+			await app.type(t("meals.paste.field"), NOTE);
+		}),
 	},
 	{ name: "grocery-empty", query: "seed=demo", reach: on("Grocery", PERSEIDS) },
 	{

@@ -42,7 +42,7 @@ export function amountsOf(rows: readonly Partial<Amount>[]): Amount[] {
 	return rows.flatMap(({ quantity, unit = "none" }) => (quantity === undefined ? [] : { quantity, unit }));
 }
 
-export function manualAmounts(state: GroceryState | undefined): Amount[] {
+export function manualAmounts(state: Partial<GroceryState> | undefined): Amount[] {
 	return state?.manual ? amountsOf([{ quantity: state.manualQuantity, unit: state.manualUnit }]) : [];
 }
 

@@ -1,10 +1,13 @@
+import { groupBy } from "../lists";
+import type { PastedItem } from "../meals/pasted";
 import type { UnitSystem } from "../measures";
 import { rounded } from "../quantities/quantity";
 import { MEASURES, scaleOf, sumOf, type Amount } from "../quantities/units";
 import { combine, type Change, type Plan, type Unstamped } from "../records/change";
 import type { GroceryState } from "../records/grocery";
-import type { IngredientValues } from "../records/meal";
 import { amountsOf, groceryKey, manualAmounts, type Need } from "./lines";
+
+export const MAX_PASTED = 200;
 
 const NOT_BOUGHT = { bought: false, boughtQuantity: undefined };
 const NOT_MANUAL = { manual: false, manualName: undefined, manualQuantity: undefined, manualUnit: undefined };
@@ -47,13 +50,21 @@ function plus(a: Amount, b: Amount, setting: UnitSystem): Amount {
 }
 
 /** Adds to what was added before. An item with no quantity that was ticked is to be bought again. */
-export function addManualItem(tripId: string, item: IngredientValues, setting: UnitSystem): Plan {
-	return changeState(tripId, groceryKey(item), (before) => {
-		const named = { manual: true, manualName: before?.manualName ?? item.name };
-		if (item.quantity === undefined) return { ...named, ...NOT_BOUGHT };
-		const { quantity, unit } = [...manualAmounts(before), ...amountsOf([item])].reduce((a, b) => plus(a, b, setting));
-		return { ...named, manualQuantity: quantity, manualUnit: unit };
-	});
+function withItem(before: Partial<GroceryState>, item: PastedItem, setting: UnitSystem): Partial<GroceryState> {
+	const named = { ...before, manual: true, manualName: before.manualName ?? item.name };
+	if (item.quantity === undefined) return { ...named, ...NOT_BOUGHT, bought: !!item.ticked };
+	const added = amountsOf([item]);
+	const { quantity, unit } = [...manualAmounts(before), ...added].reduce((a, b) => plus(a, b, setting));
+	// A pasted tick stands for its own quantity, not for what meals need of the same line.
+	const tick = item.ticked && { bought: true, boughtQuantity: (before.boughtQuantity ?? 0) + sumOf(added) };
+	return { ...named, manualQuantity: quantity, manualUnit: unit, ...tick };
+}
+
+export function addManualItems(tripId: string, items: readonly PastedItem[], setting: UnitSystem): Plan {
+	const plans = [...groupBy(items, (item) => groceryKey(item))].map(([key, same]) =>
+		changeState(tripId, key, (before) => same.reduce((state, item) => withItem(state, item, setting), { ...before })),
+	);
+	return (context) => combine(...plans.map((plan) => plan(context)));
 }
 
 /** Takes away what was added by hand. What meals need of the same line stays, with its tick. */

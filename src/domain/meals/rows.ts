@@ -33,7 +33,7 @@ export function settled(row: TypedRow): TypedRow {
 	return row.quantity.trim() ? withUnitFromQuantity(row) : { ...read, unit: row.unit, literal: row.name };
 }
 
-function filled(rows: readonly TypedRow[]): TypedRow[] {
+export function filled(rows: readonly TypedRow[]): TypedRow[] {
 	return rows.filter((row) => !isBlank(row));
 }
 

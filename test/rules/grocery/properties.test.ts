@@ -94,7 +94,7 @@ test("items added by hand are conserved with the meals', in any order", () =>
 			async (planned, manual, units) => {
 				const { store, list } = await openKitchen();
 				await run(store, saveMeal(TRIP, dinner(0), { title: "Stew", ingredients: planned, copyTo: [] }));
-				for (const each of manual) await run(store, grocery.addManualItem(TRIP, each, units));
+				for (const each of manual) await run(store, grocery.addManualItems(TRIP, [each], units));
 				expectConserved(await list(), [...planned, ...manual], units);
 			},
 		),
@@ -113,7 +113,11 @@ test("no sequence of actions leaves an orphan, a double or a record that cannot 
 	const action = fc.oneof(
 		{ weight: 3, arbitrary: fc.tuple(cell, values).map((meal) => () => saveMeal(TRIP, ...meal)) },
 		cell.map((at) => () => deleteMeal(TRIP, at)),
-		fc.tuple(item, setting).map((added) => () => grocery.addManualItem(TRIP, ...added)),
+		fc.tuple(item, setting).map(
+			([added, units]) =>
+				() =>
+					grocery.addManualItems(TRIP, [added], units),
+		),
 		onLine((line) => grocery.markBought(TRIP, line)),
 		onLine((line) => grocery.markNotBought(TRIP, line.key)),
 		onLine((line) => grocery.deleteManualItem(TRIP, line)),

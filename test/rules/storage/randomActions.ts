@@ -1,6 +1,6 @@
 import { shiftDay } from "../../../src/domain/calendar";
 import { groceryLines, mealNeeds } from "../../../src/domain/grocery/lines";
-import { addManualItem, markBought } from "../../../src/domain/grocery/plans";
+import { addManualItems, markBought } from "../../../src/domain/grocery/plans";
 import { deleteMeal, saveMeal } from "../../../src/domain/meals/plans";
 import { editPhotos } from "../../../src/domain/notebook/photos";
 import { deleteEntry, saveEntry } from "../../../src/domain/notebook/save";
@@ -64,7 +64,7 @@ export function randomAction(roll, keen) {
 		on("trips", (trip) => saveMeal(trip.id, cell, meal)),
 		on("trips", (trip) => saveMeal(trip.id, cell, meal)),
 		on("trips", (trip, records) => onRow(records.of("meals", trip.id), (eaten) => deleteMeal(trip.id, eaten))),
-		on("trips", (trip) => addManualItem(trip.id, bought, "metric")),
+		on("trips", (trip) => addManualItems(trip.id, [bought], "metric")),
 		on("trips", (trip, records) => {
 			const needs = mealNeeds(records.of("meals", trip.id), records.of("ingredients", trip.id));
 			return onRow(groceryLines(needs, records.of("grocery", trip.id)), (line) => markBought(trip.id, line));

@@ -1,8 +1,15 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { amountsOf, manualAmounts, type GroceryLine } from "../../../domain/grocery/lines";
-import { addManualItem, deleteManualItem, markBought, markNotBought, resetBought } from "../../../domain/grocery/plans";
+import {
+	addManualItems,
+	deleteManualItem,
+	markBought,
+	markNotBought,
+	resetBought,
+} from "../../../domain/grocery/plans";
 import { readLine } from "../../../domain/meals/form";
+import type { PastedItem } from "../../../domain/meals/pasted";
 import type { Plan } from "../../../domain/records/change";
 import { lineText } from "../../../i18n/groceryText";
 import { useLocale } from "../../../i18n/locale";
@@ -13,6 +20,8 @@ export type GroceryActions = {
 	toggle(line: GroceryLine): void;
 	/** Gives a rule's message if the text cannot be added. */
 	add(text: string): string | undefined;
+	/** Resolves to whether they were added. */
+	addAll(items: PastedItem[]): Promise<boolean>;
 	deleteManual(line: GroceryLine): void;
 	reset(): void;
 };
@@ -34,8 +43,12 @@ export function useGroceryActions(tripId: string): GroceryActions {
 				const read = readLine(text);
 				if (typeof read === "string") return read;
 				const item = lineText(t, locale, { name: read.name, amounts: amountsOf([read]), uses: [] });
-				run(addManualItem(tripId, read, locale.units), t("grocery.added", { item }));
+				run(addManualItems(tripId, [read], locale.units), t("grocery.added", { item }));
 				return undefined;
+			},
+			async addAll(items) {
+				const undoable = t("grocery.pasted", { count: items.length });
+				return !!(await dispatch(commit(addManualItems(tripId, items, locale.units), { undoable })));
 			},
 			deleteManual(line) {
 				const item = lineText(t, locale, { name: line.name, amounts: manualAmounts(line.state), uses: [] });

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { mealFormSchema, type MealFormInput, type MealValues } from "../../../domain/meals/form";
 import { ingredientsOf, mealAt, type Cell } from "../../../domain/meals/grid";
 import { deleteMeal, saveMeal } from "../../../domain/meals/plans";
-import { rowOf, sameRows, withMissing, type TypedRow } from "../../../domain/meals/rows";
+import { filled, MAX_INGREDIENTS, rowOf, sameRows, withMissing, type TypedRow } from "../../../domain/meals/rows";
 import type { KnownMeal } from "../../../domain/meals/usedBefore";
 import type { Plan } from "../../../domain/records/change";
 import type { Ingredient, IngredientValues, Meal } from "../../../domain/records/meal";
@@ -35,6 +35,9 @@ export type MealEditor = {
 	keepRows(): void;
 	/** Takes a suggested meal, keeping any rows that the camper typed. */
 	take(known: KnownMeal): void;
+	/** How many more ingredients fit. */
+	room(): number;
+	addRows(items: IngredientValues[]): void;
 	save(): Promise<void>;
 	remove(): Promise<void>;
 };
@@ -79,6 +82,8 @@ export function useMealEditor({ trip, meals, ingredients, cell, onClose }: MealS
 			bring(known);
 			setKept(true);
 		},
+		room: () => MAX_INGREDIENTS - filled(form.getValues("ingredients")).length,
+		addRows: (items) => rows.replace(withMissing([...form.getValues("ingredients"), ...rowsOf(items)])),
 		save: form.handleSubmit((values) => {
 			const count = values.copyTo.length;
 			return finish(saveMeal(trip.id, cell, values), count > 0 ? t("meals.copied", { count }) : undefined);

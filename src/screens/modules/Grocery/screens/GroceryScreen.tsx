@@ -21,6 +21,7 @@ import { layout, space } from "../../../../theme";
 import type { TripRoutes, TripTabProps } from "../../../../types/navigation";
 import GroceryRow from "../components/GroceryRow";
 import LineMealsSheet from "../components/LineMealsSheet";
+import PasteGroceriesSheet from "../components/PasteGroceriesSheet";
 import { useGroceryActions } from "../useGroceryActions";
 
 export default function GroceryScreen({ trip }: TripTabProps): ReactNode {
@@ -34,6 +35,12 @@ export default function GroceryScreen({ trip }: TripTabProps): ReactNode {
 	// The filter hides what was bought when it was turned on, so that no row moves under a thumb.
 	const [hidden, setHidden] = useState<ReadonlySet<string>>();
 	const [shown, setShown] = useState<GroceryLine>();
+	const [pasting, setPasting] = useState(false);
+	const paste = {
+		icon: "clipboard-outline",
+		label: t("checklists.paste.title"),
+		onPress: () => setPasting(true),
+	} as const;
 	const pinned = useWindowDimensions().height >= ROOM_TO_PIN;
 	const lines = read ?? [];
 	const boughtKeys = new Set(lines.filter(({ bought }) => bought).map(({ key }) => key));
@@ -46,6 +53,7 @@ export default function GroceryScreen({ trip }: TripTabProps): ReactNode {
 				label: t("grocery.share"),
 				onPress: () => share(groceryListText(t, locale, trip, lines)),
 			},
+			paste,
 			lines.some(({ state }) => state?.bought) && {
 				icon: "refresh-outline",
 				label: t("grocery.reset"),
@@ -70,6 +78,7 @@ export default function GroceryScreen({ trip }: TripTabProps): ReactNode {
 		total === 0 ? (
 			<EmptyState icon="cart" title={t("grocery.empty")} message={t("grocery.emptyMessage")}>
 				<Button icon="restaurant-outline" label={t("meals.add")} onPress={() => navigation.navigate("Meals")} />
+				<Button kind="plain" {...paste} />
 			</EmptyState>
 		) : (
 			<EmptyState icon="checkmark" title={t("grocery.allBought")}>
@@ -92,6 +101,7 @@ export default function GroceryScreen({ trip }: TripTabProps): ReactNode {
 					ListEmptyComponent={empty}
 				/>
 			)}
+			{pasting && <PasteGroceriesSheet onAdd={actions.addAll} onClose={() => setPasting(false)} />}
 			{shown && <LineMealsSheet trip={trip} line={shown} onClose={() => setShown(undefined)} />}
 		</Screen>
 	);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import Button from "../../../../components/Button";
@@ -6,6 +6,7 @@ import Field from "../../../../components/forms/Field";
 import FieldNote from "../../../../components/forms/FieldNote";
 import FormScroll from "../../../../components/forms/FormScroll";
 import Sheet from "../../../../components/overlays/Sheet";
+import PasteFoodPanel from "../../../../components/trip/PasteFoodPanel";
 import { shiftDay } from "../../../../domain/calendar";
 import { MAX_INGREDIENTS } from "../../../../domain/meals/rows";
 import { suggestions } from "../../../../domain/meals/usedBefore";
@@ -34,6 +35,22 @@ export default function MealSheet(props: MealSheetProps): ReactNode {
 	const { fields } = editor.rows;
 	const unbrokenDate = format.day(shiftDay(trip.arrivalDate, cell.dayIndex), "medium").replaceAll(" ", "\u00a0");
 	const typedName = typing && readIngredient(typing.text).name;
+	const [pasted, setPasted] = useState<string>();
+
+	// Pasting takes over the same sheet, and closing it comes back to the meal.
+	if (pasted !== undefined) {
+		const back = (): void => setPasted(undefined);
+		const add: typeof editor.addRows = (items) => {
+			editor.addRows(items);
+			actions.stopSuggesting();
+			back();
+		};
+		return (
+			<Sheet title={t("meals.paste.title")} dirty={pasted.trim() !== ""} scroll={false} onClose={back}>
+				<PasteFoodPanel text={pasted} room={editor.room()} onChange={setPasted} onAdd={add} />
+			</Sheet>
+		);
+	}
 
 	return (
 		<Sheet
@@ -69,6 +86,14 @@ export default function MealSheet(props: MealSheetProps): ReactNode {
 							<FieldNote icon="information-circle-outline" text={t("meals.full", { limit: MAX_INGREDIENTS })} />
 						)}
 					</Field>
+					{fields.length < MAX_INGREDIENTS && (
+						<Button
+							kind="tinted"
+							icon="clipboard-outline"
+							label={t("meals.paste.title")}
+							onPress={() => setPasted("")}
+						/>
+					)}
 					{trip.departureDate > trip.arrivalDate && (
 						<CopyDaysField trip={trip} meals={meals} cell={cell} control={control} />
 					)}

@@ -35,7 +35,7 @@ export default function TitleField({ editor, known, slot, onFocus, onNext }: Pro
 				name="title"
 				label={t("meals.title")}
 				placeholder={t("meals.titleExample")}
-				autoFocus={editor.isNew}
+				autoFocus={value === ""}
 				enterKeyHint="next"
 				blurOnSubmit={false}
 				onChangeText={type}
