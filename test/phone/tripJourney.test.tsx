@@ -5,7 +5,7 @@ import { openApp, pass, tap, type } from "./openApp";
 async function returnOn(moment) {
 	jest.setSystemTime(new Date(moment));
 	const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === "change");
-	await act(async () => listeners.at(-1)[1]("active"));
+	await act(async () => listeners.forEach(([, listener]) => listener("active")));
 }
 
 test("a trip goes from an empty Home to a rated notebook entry, across restarts", async () => {
