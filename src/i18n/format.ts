@@ -1,4 +1,4 @@
-import { dayOfMonth, startOf, yearOf, type Day } from "../domain/calendar";
+import { dayOfMonth, yearOf, type Day } from "../domain/calendar";
 import type { Place } from "../domain/place";
 
 const DAY_STYLES = {
@@ -32,10 +32,10 @@ export type Format = {
 	place(place: Place, decimals?: number): string;
 };
 
-type Conventions = { tag: string; today: Day; uses24hourClock?: boolean | null };
+type Conventions = { tag: string; today: Day; zone?: string; uses24hourClock?: boolean | null };
 
 /** Making an Intl formatter is slow, so each is made once. */
-function cached<O, F>(make: (options: O) => F): (options: O, variant?: number) => F {
+function cached<O, F>(make: (options: O) => F): (options: O, variant?: unknown) => F {
 	const made = new Map<string, F>();
 	return (options, variant) => {
 		const key = JSON.stringify([options, variant]);
@@ -45,23 +45,26 @@ function cached<O, F>(make: (options: O) => F): (options: O, variant?: number) =
 	};
 }
 
-export function createFormat({ tag, today, uses24hourClock }: Conventions): Format {
+export function createFormat({ tag, today, zone, uses24hourClock }: Conventions): Format {
 	const dates = cached((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(tag, options));
 	const numbers = cached((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(tag, options));
 	// A formatter keeps the time zone that it was made in, and campers drive across zones.
 	const moment = (date: Date, options: Intl.DateTimeFormatOptions): string =>
-		dates(options, date.getTimezoneOffset()).format(date);
+		dates(options, [zone, date.getTimezoneOffset()]).format(date);
+	// After a change of zone, Hermes's Date keeps the old one and its Intl takes the new, so a day is written in neither.
+	const calendarDay = (day: Day, style: DayStyle): string =>
+		dates({ ...DAY_STYLES[style], timeZone: "UTC" }).format(new Date(`${day}T12:00:00Z`));
 	const hourCycle = typeof uses24hourClock === "boolean" ? (uses24hourClock ? "h23" : "h12") : undefined;
 	const west = tag.startsWith("en") ? "W" : "O";
 
 	const format: Format = {
-		day: (day, style) => moment(startOf(day), DAY_STYLES[(yearOf(day) !== yearOf(today) && WITH_YEAR[style]) || style]),
+		day: (day, style) => calendarDay(day, (yearOf(day) !== yearOf(today) && WITH_YEAR[style]) || style),
 		dayRange(from, to) {
 			const last = format.day(to, yearOf(from) === yearOf(to) ? "short" : "dated");
 			if (from === to) return last;
 			// Hermes has no formatRange. In one month, the range takes the place of the day's number.
 			if (from.slice(0, 7) === to.slice(0, 7)) return last.replace(/\b\d\d?\b/, `${dayOfMonth(from)} – $&`);
-			return `${moment(startOf(from), DAY_STYLES[yearOf(from) === yearOf(to) ? "short" : "dated"])} – ${last}`;
+			return `${calendarDay(from, yearOf(from) === yearOf(to) ? "short" : "dated")} – ${last}`;
 		},
 		time: (time, options = { hour: "numeric", minute: "2-digit" }) =>
 			moment(new Date(Math.round(time / 60_000) * 60_000), { ...options, ...(hourCycle && { hourCycle }) }),

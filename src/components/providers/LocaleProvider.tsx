@@ -1,6 +1,7 @@
 import { useCalendars, useLocales } from "expo-localization";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useSyncExternalStore, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
+import { AppState } from "react-native";
 import { getWeekStartByRegion } from "weekstart";
 import { preferredLanguage } from "../../domain/language";
 import { createI18n } from "../../i18n";
@@ -10,10 +11,19 @@ import { useSetting, useToday } from "../../store/hooks";
 
 type Props = { children: ReactNode };
 
+/** Asked of Intl, since Hermes's Date never notices a change of zone. */
+const currentZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+function onAppStateChange(listener: () => void): () => void {
+	const subscription = AppState.addEventListener("change", listener);
+	return () => subscription.remove();
+}
+
 export default function LocaleProvider({ children }: Props): ReactNode {
 	const locales = useLocales();
 	const [{ firstWeekday, uses24hourClock }] = useCalendars();
 	const today = useToday();
+	const zone = useSyncExternalStore(onAppStateChange, currentZone);
 	const region = locales[0].regionCode || undefined;
 	const language = useSetting("language") ?? preferredLanguage(locales.map((locale) => locale.languageTag));
 	const units = useSetting("units") ?? (region === "US" ? "imperial" : "metric");
@@ -23,8 +33,8 @@ export default function LocaleProvider({ children }: Props): ReactNode {
 
 	const i18n = useMemo(() => createI18n(tag), [tag]);
 	const locale = useMemo(
-		() => ({ language, region, units, weekStart, format: createFormat({ tag, today, uses24hourClock }) }),
-		[language, region, units, weekStart, tag, today, uses24hourClock],
+		() => ({ language, region, units, weekStart, format: createFormat({ tag, today, zone, uses24hourClock }) }),
+		[language, region, units, weekStart, tag, today, zone, uses24hourClock],
 	);
 	return (
 		<I18nextProvider i18n={i18n}>

@@ -37,3 +37,15 @@ test.each([
 ])("a position %d minutes old is %j", (minutes, text) => {
 	expect(ageText(createI18n("en").t, 0, minutes * 60_000)).toBe(text);
 });
+
+test.each(["Pacific/Pago_Pago", "Pacific/Kiritimati"])(
+	"a day is unchanged when only Intl has moved to %s",
+	(timeZone) => {
+		const { DateTimeFormat } = Intl;
+		const moved = jest.spyOn(Intl, "DateTimeFormat");
+		moved.mockImplementation((tag, options) => new DateTimeFormat(tag, { timeZone, ...options }));
+		const text = format("en-US").dayRange("2027-07-30", "2027-08-02");
+		moved.mockRestore();
+		expect(text).toBe("Jul 30 – Aug 2");
+	},
+);

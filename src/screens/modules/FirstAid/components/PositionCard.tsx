@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../../../components/AppText";
 import Button from "../../../../components/Button";
 import Card from "../../../../components/Card";
+import { useAnnouncement } from "../../../../components/frame/useAnnouncement";
 import { useLocator } from "../../../../components/location/useLocator";
 import { useServices } from "../../../../components/providers/useServices";
 import { useShareText } from "../../../../components/useShareText";
@@ -26,6 +27,7 @@ export default function PositionCard(): ReactNode {
 	const share = useShareText();
 	const { system } = useServices();
 	const { status, fix, locate } = useLocator();
+	useAnnouncement(status === "denied" || status === "unavailable" ? t(STATUS_TEXT[status]) : undefined);
 	if (status === "idle") return <Button icon="locate" label={t("firstAid.call.locate")} onPress={locate} />;
 
 	const send = ({ time, ...place }: Fix): Promise<unknown> =>
@@ -41,7 +43,7 @@ export default function PositionCard(): ReactNode {
 		<Card style={layout.stack}>
 			{fix && <FixPanel fix={fix} fresh={status === "found"} />}
 			{status !== "found" && (
-				<AppText role={status === "searching" ? "status" : "alert"} variant="small">
+				<AppText role={status === "searching" ? "status" : "alert"} aria-live="polite" variant="small">
 					{t(STATUS_TEXT[status])}
 				</AppText>
 			)}

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +25,7 @@ export default function ViewerFrame({ onClose, children }: Props): ReactNode {
 			navigationBarTranslucent
 		>
 			<StatusBar style="light" />
+			<NavigationBar style="light" />
 			<GestureHandlerRootView style={styles.night}>
 				<View onAccessibilityEscape={onClose} style={[styles.clear, { top, bottom, left, right }]}>
 					<PaletteContext value={palettes.nighthike}>{children}</PaletteContext>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../../../components/AppText";
 import Button from "../../../../components/Button";
 import Card from "../../../../components/Card";
+import { useAnnouncement } from "../../../../components/frame/useAnnouncement";
 import Icon from "../../../../components/Icon";
 import { useServices } from "../../../../components/providers/useServices";
 import type { PurchaseResult } from "../../../../services/purchase";
@@ -18,6 +19,8 @@ export default function PurchasePanel(): ReactNode {
 	const { purchase } = useServices();
 	const owned = useSetting("premiumOwned");
 	const [{ waiting, result }, setProgress] = useState<{ waiting?: Request; result?: PurchaseResult }>({});
+	const message = result && result !== "owned" && result !== "cancelled" ? t(`premium.results.${result}`) : undefined;
+	useAnnouncement(message);
 
 	const ask = async (request: Request): Promise<void> => {
 		setProgress({ waiting: request });
@@ -36,7 +39,7 @@ export default function PurchasePanel(): ReactNode {
 	}
 	return (
 		<View style={layout.stack}>
-			{result && result !== "owned" && result !== "cancelled" && (
+			{message !== undefined && (
 				<AppText
 					role="alert"
 					aria-live="polite"
@@ -44,7 +47,7 @@ export default function PurchasePanel(): ReactNode {
 					tone={result === "error" ? "danger" : "highlight"}
 					center
 				>
-					{t(`premium.results.${result}`)}
+					{message}
 				</AppText>
 			)}
 			<AppText variant="caption" tone="muted" center>

@@ -47,13 +47,16 @@ export default function MapOverlay({ top, cards, bottom, size, onCover }: Props)
 				</ScrollView>
 			</View>
 			<View {...measured("bottom")}>{bottom}</View>
-			<NoticeBar />
+			<View style={[styles.clear, insets]}>
+				<NoticeBar />
+			</View>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	overlay: { position: "absolute", inset: 0, gap: space.sm, pointerEvents: "box-none" },
+	clear: { position: "absolute", pointerEvents: "box-none" },
 	centred: { alignItems: "center" },
 	part: { width: "100%", pointerEvents: "box-none" },
 	top: { gap: space.sm, marginBottom: "auto" },
