@@ -41,9 +41,10 @@ export class Journal {
 
 	private async inspect(): Promise<readonly string[]> {
 		const keys = await this.storage.keys();
-		this.committed.clear();
+		// What is known to be committed must outlast a failed read, or later reads would get the values from before it.
+		const listed = keys.includes(JOURNAL_KEY) ? decode(await this.read(JOURNAL_KEY), v.string()).records : [];
+		this.committed = new Set(listed);
 		this.interrupted = keys.some((key) => key === JOURNAL_KEY || isStaged(key));
-		if (keys.includes(JOURNAL_KEY)) this.committed = new Set(decode(await this.read(JOURNAL_KEY), v.string()).records);
 		return keys;
 	}
 

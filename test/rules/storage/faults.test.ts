@@ -49,6 +49,18 @@ test("a committed change is read even when the disk is too full to finish it", a
 	expect(entries).toContainEqual(expect.objectContaining({ siteName: "Sandbanks", rating: 4 }));
 });
 
+test("a committed change is still read after the journal fails to be read again", async () => {
+	const { id, arrivalDate } = tripNamed("Canoe week");
+	const shorten = saveTrip({ id, values: tripValues({ arrivalDate, departureDate: "" }) });
+	await run(
+		await launch(faultyStorage(disk, { failsWrite: () => disk.values.has("campluna:journal") && "before" })),
+		shorten,
+	);
+	let reads = 0;
+	const store = await launch(faultyStorage(disk, { failsRead: (key) => key === "campluna:journal" && ++reads > 1 }));
+	expect((await everything(store)).meals).toHaveLength(3);
+});
+
 test("a failed write is shown, kept, and goes out with the retry", async () => {
 	const storage = faultyStorage(disk, { capacity: 0 });
 	const store = await launch(storage);
