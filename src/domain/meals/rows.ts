@@ -1,5 +1,6 @@
-import { writeQuantity } from "../quantities/quantity";
+import { asFraction, writeQuantity } from "../quantities/quantity";
 import { readAmount, readIngredient, type TypedIngredient } from "../quantities/readIngredient";
+import { MEASURES } from "../quantities/units";
 import type { IngredientValues } from "../records/meal";
 import { tidy } from "../text";
 import { nameKey } from "./names";
@@ -15,8 +16,12 @@ export function isBlank({ name, quantity }: TypedIngredient): boolean {
 	return !tidy(name + quantity);
 }
 
+/** Cups, spoons and counts come back in fractions, as on the grocery list. */
 export function rowOf({ name, quantity, unit }: IngredientValues, decimalMark: string): TypedRow {
-	return { name, quantity: quantity === undefined ? "" : writeQuantity(quantity, decimalMark), unit, literal: name };
+	const row = { name, quantity: "", unit, literal: name };
+	if (quantity === undefined) return row;
+	const fraction = MEASURES[unit].system ? undefined : asFraction(quantity);
+	return { ...row, quantity: fraction ?? writeQuantity(quantity, decimalMark) };
 }
 
 function withUnitFromQuantity(row: TypedRow): TypedRow {

@@ -58,6 +58,6 @@ export function rounded(value: number, decimals: number): number {
 /** A quantity as text that `readQuantity` reads back. */
 export function writeQuantity(value: number, decimalMark = "."): string {
 	const decimal = String(rounded(value, 6)).replace(".", decimalMark);
-	if (rounded(value, 2) === value) return decimal;
-	return asFraction(value) ?? (AMBIGUOUS.test(decimal) ? `${decimal}0` : decimal);
+	const fraction = rounded(value, 3) === value ? undefined : asFraction(value);
+	return fraction ?? (AMBIGUOUS.test(decimal) ? `${decimal}0` : decimal);
 }

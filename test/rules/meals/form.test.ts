@@ -60,3 +60,12 @@ test.each([
 	expect(offered[0]).toBe(first);
 	expect([...offered].sort()).toEqual([...UNITS].sort());
 });
+
+test.each([
+	[0.375, "kg", "0,375"],
+	[1 / 3, "l", "⅓"],
+	[1.5, "cup", "1½"],
+	[0.3, "cup", "0,3"],
+])("%d %s comes back to the sheet as %j", (quantity, unit, shown) => {
+	expect(rowOf({ name: "Riz", quantity, unit }, ",").quantity).toBe(shown);
+});
