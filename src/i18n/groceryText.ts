@@ -17,14 +17,15 @@ function totalText(t: TFunction, { format, units }: Conventions, amounts: readon
 	return amountText(t, format, readTotal(amounts, units, part).reading);
 }
 
-/** "rice 1.2 kg", or "salt (3 meals)" where there is no quantity. */
+/** "rice 1.2 kg", or "salt (3 meals)" where there is no quantity. `space` goes between the words of the amount. */
 export function lineText(
 	t: TFunction,
 	locale: Conventions,
 	{ name, amounts, uses }: Pick<GroceryLine, "name" | "amounts" | "uses">,
+	space = " ",
 ): string {
-	if (amounts.length > 0) return `${name} ${totalText(t, locale, amounts)}`;
-	return uses.length > 0 ? `${name} (${t("grocery.meals", { count: uses.length })})` : name;
+	if (amounts.length > 0) return `${name} ${totalText(t, locale, amounts).replaceAll(" ", space)}`;
+	return uses.length > 0 ? `${name} (${t("grocery.meals", { count: uses.length }).replaceAll(" ", space)})` : name;
 }
 
 /** The total in the camper's own system, where it was typed in the other. */

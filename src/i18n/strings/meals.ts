@@ -106,8 +106,8 @@ export const meals = defineStrings({
 		unitOf: "Unité {{number}}, {{unit}}",
 		remove: "Retirer l’ingrédient {{number}}",
 		ingredientHint: {
-			metric: "Saisissez « 500 g de riz » pour remplir toute la ligne.",
-			imperial: "Saisissez « 12 oz de riz » pour remplir toute la ligne.",
+			metric: "Saisissez « 500 g de riz » pour tout remplir.",
+			imperial: "Saisissez « 12 oz de riz » pour tout remplir.",
 		},
 		full: "Un repas compte {{limit}} ingrédients au plus.",
 		paste: {
@@ -179,7 +179,7 @@ export const meals = defineStrings({
 		title: "Título",
 		titleExample: "¿Qué hay de comer?",
 		usedBefore: "Usados antes",
-		brought: "Se añadieron los ingredientes de la última vez.",
+		brought: "Ingredientes de la última vez.",
 		ingredients: "Ingredientes",
 		ingredient: "Ingrediente {{number}}",
 		ingredientName: "Ingrediente",

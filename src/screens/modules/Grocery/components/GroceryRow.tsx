@@ -49,7 +49,7 @@ export default memo(function GroceryRow({ line, actions, onShowMeals }: Props): 
 	return (
 		<View style={layout.listRow}>
 			<TickRow
-				label={lineText(t, locale, line)}
+				label={lineText(t, locale, line, "\u00a0")}
 				ticked={line.bought}
 				onToggle={() => actions.toggle(line)}
 				action={buttons}

@@ -10,6 +10,8 @@ import IconButton from "../../../../components/IconButton";
 import { useDialogs } from "../../../../components/overlays/useDialogs";
 import Tap from "../../../../components/Tap";
 import { isBlank } from "../../../../domain/meals/rows";
+import { readQuantity } from "../../../../domain/quantities/quantity";
+import { readIngredient } from "../../../../domain/quantities/readIngredient";
 import type { Unit } from "../../../../domain/records/meal";
 import { unitText } from "../../../../i18n/amountText";
 import { layout, space } from "../../../../theme";
@@ -22,6 +24,9 @@ type Props = { control: MealForm["control"]; index: number; isLast: boolean; act
 /** Below this width, counted in the text's own size, the name takes a line to itself. */
 const ONE_LINE = 300;
 const DIGIT_WIDTH = 10.5;
+const LETTER_WIDTH = 8;
+/** What the margins, the remove button and the name's padding take from a row. */
+const FRAME_WIDTH = 84;
 
 export default memo(function IngredientRow({ control, index, isLast, actions }: Props): ReactNode {
 	const { t } = useTranslation();
@@ -33,10 +38,15 @@ export default memo(function IngredientRow({ control, index, isLast, actions }: 
 	const unit = useController({ control, name: `ingredients.${index}.unit` }).field.value;
 	const number = index + 1;
 	const unitName = unitText(t, unit);
-	const unitShown = unit === "none" ? t("meals.unit") : unitName;
-	const stacked = width / fontScale < ONE_LINE;
+	const count = readQuantity(quantity.field.value);
+	const unitShown =
+		unit === "none" ? t("meals.unit") : unitText(t, unit, typeof count === "number" ? count : undefined);
+	const largeText = width / fontScale < ONE_LINE;
 	const [fieldWidth, placeholderSize] = width < 360 ? ([56, "small"] as const) : ([66, "body"] as const);
-	const narrow = stacked ? layout.fill : { width: fieldWidth * Math.max(fontScale, 1) };
+	// The amount typed in a name is not counted, so that nothing moves when it goes to its own field.
+	const nameWidth = readIngredient(name.field.value).name.length * LETTER_WIDTH;
+	const stacked = largeText || (nameWidth + 2 * fieldWidth) * fontScale > width - FRAME_WIDTH;
+	const narrow = largeText ? layout.fill : { width: fieldWidth * Math.max(fontScale, 1) };
 	const digitsWidth = Math.min(quantity.field.value.length, 8) * DIGIT_WIDTH * fontScale + space.row;
 	const spare = isLast && isBlank({ name: name.field.value, quantity: quantity.field.value, unit });
 
@@ -119,8 +129,8 @@ export default memo(function IngredientRow({ control, index, isLast, actions }: 
 const styles = StyleSheet.create({
 	// The remove button's target reaches into the sheet's margin, which leaves the name more room.
 	row: { flexDirection: "row", gap: space.xs, marginRight: -space.row },
-	stacked: { flexWrap: "wrap", marginBottom: space.sm },
-	wholeLine: { width: "96%" },
+	stacked: { flexWrap: "wrap", justifyContent: "flex-end", marginBottom: space.sm },
+	wholeLine: { width: "90%", flexGrow: 1, marginRight: space.row },
 	name: { ...layout.fill, paddingRight: space.xs },
 	quantity: { paddingLeft: space.sm, paddingRight: 2 },
 	unit: { paddingHorizontal: 2 },

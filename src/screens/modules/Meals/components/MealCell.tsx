@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import AppText from "../../../../components/AppText";
 import Icon from "../../../../components/Icon";
 import Tap from "../../../../components/Tap";
+import { hyphenate } from "../../../../domain/meals/hyphenate";
 import { clamp } from "../../../../domain/numbers";
 import { layout, radius, themedStyles } from "../../../../theme";
 import type { GridMetrics } from "../useGridMetrics";
@@ -16,11 +17,12 @@ type Props = {
 };
 
 const LETTER_WIDTH = 0.56;
+const SMALLEST = 11;
 
 /** The largest size, within what stays readable, at which the title's longest word is not broken. */
 function sizeFor(title: string, width: number): { fontSize: number; lineHeight: number } {
 	const longest = Math.max(...title.split(/[\s-]/).map((word) => word.length));
-	const fontSize = clamp(Math.floor(width / (longest * LETTER_WIDTH)), 11, width > 100 ? 15 : 13);
+	const fontSize = clamp(Math.floor(width / (longest * LETTER_WIDTH)), SMALLEST, width > 100 ? 15 : 13);
 	return { fontSize, lineHeight: fontSize + 3 };
 }
 
@@ -45,7 +47,7 @@ export default function MealCell({ label, slotName, title, isToday, metrics, onP
 					android_hyphenationFrequency="normal"
 					style={[styles.title, sizeFor(title, metrics.textWidth)]}
 				>
-					{title}
+					{hyphenate(title, metrics.textWidth / (SMALLEST * LETTER_WIDTH))}
 				</AppText>
 			) : (
 				<Icon name="add" tone="accent" size={20} />

@@ -26,8 +26,9 @@ export default function MealSheet(props: MealSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const { format, units } = useLocale();
 	const styles = useStyles();
+	const window = useWindowDimensions();
 	// A sheet that grew with its rows would move the field being typed in.
-	const height = Math.min(0.82 * useWindowDimensions().height, 720);
+	const height = Math.min(0.82 * window.height, 720);
 	const editor = useMealEditor(props);
 	const { actions, typing } = useRowActions(editor);
 	const known = useUsedBefore(trip.id);
@@ -54,7 +55,7 @@ export default function MealSheet(props: MealSheetProps): ReactNode {
 
 	return (
 		<Sheet
-			title={`${t(`meals.slots.${cell.slot}`)} · ${unbrokenDate}`}
+			title={[t(`meals.slots.${cell.slot}`), unbrokenDate].join(window.width < 360 ? "\n" : " · ")}
 			dirty={formState.isDirty}
 			scroll={false}
 			onSave={editor.save}
