@@ -26,7 +26,7 @@ test("Enter moves on and adds rows, a typed line fills its fields, and the last 
 	await app.tap("Meals, 1 planned");
 	await mealCell(app, "Dinner, Friday").click();
 	await expectRow(app, 1, "riz", "500", "g");
-	await expectRow(app, 2, "Stock", "1.5", "cup");
+	await expectRow(app, 2, "Stock", "1½", "cup");
 	await expectRow(app, 3, "Salt", "", "No unit");
 	await expectRow(app, 4, "Parmesan", "80", "g");
 });
@@ -92,7 +92,7 @@ test("a title from another trip brings its ingredients, and names are suggested"
 	await app.type("Title", "pas");
 	await app.tap("Pesto pasta");
 	await expectRow(app, 1, "Cheddar", "50", "g");
-	await expectRow(app, 3, "Pesto", "0.5", "cup");
+	await expectRow(app, 3, "Pesto", "½", "cup");
 	await app.tap("Save");
 	await expect(mealCell(app, "Dinner").first()).toHaveText("Pesto pasta");
 

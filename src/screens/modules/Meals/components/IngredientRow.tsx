@@ -129,7 +129,7 @@ export default memo(function IngredientRow({ control, index, isLast, actions }: 
 const styles = StyleSheet.create({
 	// The remove button's target reaches into the sheet's margin, which leaves the name more room.
 	row: { flexDirection: "row", gap: space.xs, marginRight: -space.row },
-	stacked: { flexWrap: "wrap", justifyContent: "flex-end", marginBottom: space.sm },
+	stacked: { flexWrap: "wrap", justifyContent: "flex-end", marginVertical: 6 },
 	wholeLine: { width: "90%", flexGrow: 1, marginRight: space.row },
 	name: { ...layout.fill, paddingRight: space.xs },
 	quantity: { paddingLeft: space.sm, paddingRight: 2 },
