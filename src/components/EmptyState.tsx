@@ -4,13 +4,15 @@ import { layout, space } from "../theme";
 import AppText from "./AppText";
 import type { IconName } from "./Icon";
 import Vignette from "./scene/Vignette";
+import { useIsLowScreen } from "./useIsLowScreen";
 
 type Props = { icon: IconName; title: string; message?: string; /** The button. */ children?: ReactNode };
 
 export default function EmptyState({ icon, title, message, children }: Props): ReactNode {
+	const low = useIsLowScreen();
 	return (
 		<View style={styles.state}>
-			<Vignette icon={icon} />
+			{!low && <Vignette icon={icon} />}
 			<AppText variant="subtitle" center style={styles.text}>
 				{title}
 			</AppText>

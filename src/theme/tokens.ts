@@ -33,7 +33,7 @@ const column = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } sa
 
 export const layout = {
 	fill: { flex: 1, minWidth: 0 },
-	shrink: { flexShrink: 1 },
+	shrink: { flexShrink: 1, minWidth: 0 },
 	column,
 	/** A scrolling page's content. */
 	page: { ...column, flexGrow: 1, padding: space.md, gap: space.row },

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { monthGrid, monthOf, type Day } from "../../domain/calendar";
+import { monthGrid, monthOf, yearOf, type Day } from "../../domain/calendar";
 import { useLocale } from "../../i18n/locale";
 import { useToday } from "../../store/hooks";
 import { layout, space, TOUCH_SIZE } from "../../theme";
@@ -9,7 +9,9 @@ import AppText from "../AppText";
 import Button from "../Button";
 import IconButton from "../IconButton";
 import Layer from "../overlays/Layer";
+import { useIsLowScreen } from "../useIsLowScreen";
 import DayCell from "./DayCell";
+import YearButton from "./YearButton";
 
 export type CalendarOptions = {
 	label: string;
@@ -17,25 +19,31 @@ export type CalendarOptions = {
 	value: Day;
 	/** Days to shade. With no value, the calendar opens on the first of them. */
 	range?: readonly [from: Day, to: Day];
+	/** A day whose month is shown first, in place of the value's. */
+	opensOn?: Day;
 	clearable?: boolean;
 };
 
 type Props = CalendarOptions & { onPick(day: Day): void; onClose(): void };
 
-export default function CalendarDialog({ label, value, range, clearable, onPick, onClose }: Props): ReactNode {
+export default function CalendarDialog({ label, value, range, opensOn, clearable, onPick, onClose }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { format, weekStart } = useLocale();
 	const today = useToday();
-	const [month, setMonth] = useState(() => monthOf(value || range?.[0] || today));
-	const weeks = monthGrid(month, weekStart);
+	const [month, setMonth] = useState(() => monthOf(opensOn || value || range?.[0] || today));
+	const low = useIsLowScreen();
+	// Empty weeks keep the arrows still from month to month, but a low screen needs their room for Cancel.
+	const weeks = monthGrid(month, weekStart).filter((week) => !low || week.some(Boolean));
 	const turn = (months: number) => (): void => setMonth((shown) => monthOf(shown, months));
 
 	return (
 		<Layer label={label} place="center" onClose={onClose}>
 			<ScrollView contentContainerStyle={styles.body}>
-				<AppText variant="label" tone="muted" center>
-					{label}
-				</AppText>
+				{!low && (
+					<AppText variant="label" tone="muted" center>
+						{label}
+					</AppText>
+				)}
 				<View style={styles.row}>
 					<IconButton icon="chevron-back" tone="accent" label={t("common.previousMonth")} onPress={turn(-1)} />
 					<AppText role="heading" aria-live="polite" variant="subtitle" center style={layout.fill}>
@@ -69,20 +77,8 @@ export default function CalendarDialog({ label, value, range, clearable, onPick,
 					</View>
 				))}
 				<View style={[styles.row, styles.footer]}>
-					<IconButton
-						icon="play-back-outline"
-						tone="muted"
-						size={18}
-						label={t("common.previousYear")}
-						onPress={turn(-12)}
-					/>
-					<IconButton
-						icon="play-forward-outline"
-						tone="muted"
-						size={18}
-						label={t("common.nextYear")}
-						onPress={turn(12)}
-					/>
+					<YearButton back year={yearOf(month) - 1} onPress={turn(-12)} />
+					<YearButton year={yearOf(month) + 1} onPress={turn(12)} />
 					<View style={layout.fill} />
 					{clearable && value !== "" && (
 						<Button compact kind="plain" label={t("common.clear")} onPress={() => onPick("")} />

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { dayOfMonth } from "../../domain/calendar";
 import type { Trip } from "../../domain/records/trip";
 import { phaseOn } from "../../domain/trips/status";
@@ -9,10 +9,13 @@ import { phaseText } from "../../i18n/tripText";
 import { useToday } from "../../store/hooks";
 import { layout, radius, space, themedStyles } from "../../theme";
 import AppText from "../AppText";
-import Badge from "../Badge";
 import Card from "../Card";
 import Stars from "../Stars";
 import { useRootNavigation } from "../useRootNavigation";
+import PhaseBadge from "./PhaseBadge";
+
+/** On a narrower screen, the name needs the row's whole width. */
+const ROOMY_WIDTH = 375;
 
 type Props = { trip: Trip };
 
@@ -22,7 +25,20 @@ export default memo(function TripRow({ trip }: Props): ReactNode {
 	const format = useFormat();
 	const today = useToday();
 	const navigation = useRootNavigation();
+	const { width, fontScale } = useWindowDimensions();
+	const roomy = width >= ROOMY_WIDTH * fontScale;
 	const phase = phaseOn(trip, today);
+	const standing = (
+		<>
+			{phase === "upcoming" && (
+				<AppText variant="captionStrong" tone="muted">
+					{phaseText(t, trip, today)}
+				</AppText>
+			)}
+			{(phase === "atCamp" || phase === "ended") && <PhaseBadge trip={trip} />}
+			{phase === "completed" && trip.rating !== undefined && <Stars rating={trip.rating} />}
+		</>
+	);
 	return (
 		<Card onPress={() => navigation.navigate("Trip", { tripId: trip.id })} style={styles.row}>
 			<View aria-hidden style={styles.date}>
@@ -46,17 +62,10 @@ export default memo(function TripRow({ trip }: Props): ReactNode {
 							{format.dayRange(trip.arrivalDate, trip.departureDate)}
 						</AppText>
 					</View>
-					{phase === "upcoming" && (
-						<AppText variant="captionStrong" tone="muted">
-							{phaseText(t, trip, today)}
-						</AppText>
-					)}
-					{(phase === "atCamp" || phase === "ended") && (
-						<Badge label={phaseText(t, trip, today)} tone={phase === "ended" ? "highlight" : "accent"} />
-					)}
-					{phase === "completed" && trip.rating !== undefined && <Stars rating={trip.rating} />}
+					{!roomy && standing}
 				</View>
 			</View>
+			{roomy && standing}
 		</Card>
 	);
 });

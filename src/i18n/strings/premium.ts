@@ -42,7 +42,7 @@ export const premium = defineStrings({
 		},
 	},
 	es: {
-		headline: "La naturaleza, más cerca",
+		headline: "Vive más la naturaleza",
 		tools: {
 			FieldGuide: "Plantas, aves, mamíferos e insectos ilustrados, y cuáles evitar.",
 			SkyTimes: "Amanecer, atardecer, hora dorada y luna, acampes donde acampes.",

@@ -34,10 +34,10 @@ export default function HomeScreen(): ReactNode {
 					{featured.map((trip) => (
 						<TripCard key={trip.id} trip={trip} />
 					))}
-					{featured.length === 0 && allRead && <InviteCard pastTrips={[...ended, ...completed]} />}
 					{ended.slice(0, MOST_PROMPTS).map((trip) => (
 						<EndedTripCard key={trip.id} trip={trip} />
 					))}
+					{featured.length === 0 && allRead && <InviteCard pastTrips={[...ended, ...completed]} />}
 					<ShortcutsRow />
 					<PremiumTilesCard />
 					{other && (

@@ -2,17 +2,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
-import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
 import Tap from "../../../components/Tap";
 import BookingPass from "../../../components/trip/BookingPass";
+import PhaseBadge from "../../../components/trip/PhaseBadge";
 import TodaysMeals from "../../../components/trip/TodaysMeals";
 import TripProgressRow from "../../../components/trip/TripProgressRow";
 import { useRootNavigation } from "../../../components/useRootNavigation";
 import type { Trip } from "../../../domain/records/trip";
 import { phaseOn, tripNights } from "../../../domain/trips/status";
 import { useFormat } from "../../../i18n/locale";
-import { phaseText } from "../../../i18n/tripText";
 import { useToday } from "../../../store/hooks";
 import { layout, space } from "../../../theme";
 
@@ -33,7 +32,7 @@ export default function TripCard({ trip }: Props): ReactNode {
 					<AppText variant="label" tone="muted" style={layout.shrink}>
 						{t(atCamp ? "home.atCamp" : "home.nextTrip")}
 					</AppText>
-					<Badge label={phaseText(t, trip, today)} />
+					<PhaseBadge trip={trip} />
 				</View>
 				<AppText variant="subtitle">{trip.name}</AppText>
 				{trip.campground !== "" && (

@@ -1,10 +1,10 @@
 import { memo, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import Button from "../../../../components/Button";
 import EmptyState from "../../../../components/EmptyState";
 import { listProps } from "../../../../components/frame/listProps";
-import { ROOM_TO_PIN } from "../../../../components/TickProgress";
+import { useIsLowScreen } from "../../../../components/useIsLowScreen";
 import { listRows, type ListRow } from "../../../../domain/packing/categories";
 import { stillTicked } from "../../../../domain/packing/ticks";
 import { useAppSelector } from "../../../../store/hooks";
@@ -26,7 +26,7 @@ type Props = { listId: string; isTemplate: boolean; onEdit(item: SteadyItem): vo
 export default memo(function ItemList({ listId, isTemplate, onEdit, ref }: Props): ReactNode {
 	const { t } = useTranslation();
 	const loadIntoTrip = useLoadIntoTrip();
-	const pinned = useWindowDimensions().height >= ROOM_TO_PIN;
+	const pinned = !useIsLowScreen();
 	const items = useSteadyItems(listId);
 
 	// The filter hides what was packed when it was applied, so a row ticked since stays under the thumb.

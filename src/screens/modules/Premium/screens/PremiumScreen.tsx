@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import AppText from "../../../../components/AppText";
 import Badge from "../../../../components/Badge";
 import Card from "../../../../components/Card";
@@ -12,18 +12,19 @@ import CampScene from "../../../../components/scene/CampScene";
 import ToolOrb from "../../../../components/ToolOrb";
 import { PREMIUM_TOOLS } from "../../../../components/tools";
 import { useAll, useSetting } from "../../../../store/hooks";
-import { layout, palettes, premiumColors, space } from "../../../../theme";
+import { layout, palettes, premiumColors, space, themedStyles } from "../../../../theme";
 import PurchasePanel from "../components/PurchasePanel";
 
-/** On a screen shorter than this, pinned buttons would leave too little to read. */
-const PIN_FROM_HEIGHT = 660;
+/** Pinned buttons would leave too little to read on a shorter screen, and sit far from the list on a taller one. */
+const PIN_HEIGHTS = { from: 560, to: 1000 };
 
 export default function PremiumScreen(): ReactNode {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const { height, fontScale } = useWindowDimensions();
 	const owned = useSetting("premiumOwned");
 	const entries = useAll("entries").length;
-	const pinned = height / fontScale >= PIN_FROM_HEIGHT;
+	const pinned = height / fontScale >= PIN_HEIGHTS.from && height / fontScale <= PIN_HEIGHTS.to;
 	return (
 		<Screen
 			header={<Header title={t("screens.Premium")} />}
@@ -66,10 +67,10 @@ export default function PremiumScreen(): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
 	hero: { minHeight: 184, backgroundColor: premiumColors.sky, overflow: "hidden" },
 	headline: { color: premiumColors.star, maxWidth: 196 },
 	tool: { ...layout.row, gap: space.row, paddingVertical: space.row },
 	waiting: { flexDirection: "row", marginTop: 6 },
-	footer: { paddingHorizontal: space.md, paddingVertical: space.sm },
-});
+	footer: { borderTopColor: palette.border, borderTopWidth: 1, paddingHorizontal: space.md, paddingTop: space.row },
+}));

@@ -2,15 +2,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../../../components/AppText";
-import Badge from "../../../../components/Badge";
 import Card from "../../../../components/Card";
 import CampScene from "../../../../components/scene/CampScene";
 import Stars from "../../../../components/Stars";
 import BookingPass from "../../../../components/trip/BookingPass";
+import PhaseBadge from "../../../../components/trip/PhaseBadge";
 import TodaysMeals from "../../../../components/trip/TodaysMeals";
+import { useIsLowScreen } from "../../../../components/useIsLowScreen";
 import { phaseOn } from "../../../../domain/trips/status";
 import { useFormat } from "../../../../i18n/locale";
-import { lengthText, phaseText } from "../../../../i18n/tripText";
+import { lengthText } from "../../../../i18n/tripText";
 import { useToday } from "../../../../store/hooks";
 import { layout, space, usePalette } from "../../../../theme";
 import type { TripTabProps } from "../../../../types/navigation";
@@ -18,16 +19,19 @@ import type { TripTabProps } from "../../../../types/navigation";
 export default function SummaryCard({ trip }: TripTabProps): ReactNode {
 	const { t } = useTranslation();
 	const format = useFormat();
-	const today = useToday();
-	const phase = phaseOn(trip, today);
+	const { scene } = usePalette();
+	const low = useIsLowScreen();
+	const phase = phaseOn(trip, useToday());
 	return (
 		<Card style={styles.card}>
-			<View style={styles.scene}>
-				<CampScene scenery={usePalette().scene} viewBox="270 122 660 144" />
-			</View>
+			{!low && (
+				<View style={styles.scene}>
+					<CampScene scenery={scene} viewBox="270 122 660 144" />
+				</View>
+			)}
 			<View style={styles.body}>
 				<View style={layout.spread}>
-					<Badge label={phaseText(t, trip, today)} tone={phase === "ended" ? "highlight" : "accent"} />
+					<PhaseBadge trip={trip} />
 					{phase === "completed" && trip.rating !== undefined && <Stars rating={trip.rating} size={20} />}
 				</View>
 				<View>
