@@ -128,8 +128,39 @@ test("Go again keeps the place and blanks the dates and the booking", async ({ a
 	await expect(app.field("Booking confirmation")).toHaveValue("");
 	await expect(app.button(/^Arrival date/)).toContainText("Choose");
 	await pickDay(app, "Arrival date", "2027-09-03");
+	await expect(app.text("15 meals come along")).toBeVisible();
 	await app.tap("Save");
-	await expect(app.text("Sep 3 · 1 day")).toBeVisible();
+	await expect(app.text("Sep 3 – 9 · 7 days, 6 nights")).toBeVisible();
+	await expect(app.button("Meals, 15 planned")).toBeVisible();
+});
+
+test("Go again keeps a chosen departure, and says how many meals it leaves out", async ({ app }) => {
+	await app.open("seed=demo");
+	for (const name of [/Canoe week/, /^Go again/]) await app.tap(name);
+	await pickDay(app, "Departure date", "2027-07-20");
+	await pickDay(app, "Arrival date", "2027-07-19");
+	await expect(app.text("2 days, 1 night")).toBeVisible();
+	await expect(app.text("Shorter than last time: 8 meals are left out")).toBeVisible();
+});
+
+for (const [who, query, count] of [
+	["with", "&premium=1", 1],
+	["not without", "", 0],
+] as const) {
+	test(`last time's notebook notes show in the editor ${who} Premium`, async ({ app }) => {
+		await app.open(`seed=demo${query}`);
+		for (const name of [/Canoe week/, "Edit trip"]) await app.tap(name);
+		await expect(app.text(/^Last stay/)).toBeVisible();
+		await expect(app.text("From your notebook")).toHaveCount(count);
+	});
+}
+
+test("a trip put off for a year offers departures from its new arrival", async ({ app }) => {
+	await app.open("seed=demo");
+	for (const name of [/Canoe week/, "Edit trip", /^Arrival date/, "Next year, 2028", "Friday, July 7, 2028"])
+		await app.tap(name);
+	await app.tap(/^Departure date/);
+	await expect(app.role("heading", "July 2028")).toBeVisible();
 });
 
 test("deleting says what goes, and the notebook entry stays unlinked", async ({ app }) => {

@@ -92,6 +92,8 @@ test("a free camper completes and reopens a past trip", async ({ app }) => {
 
 	await completeTrip(app);
 	await expect(app.role("img", "4 stars")).toBeVisible();
+	await expect(app.button(/^Go again/)).toBeInViewport();
+	await expect(app.button(/^(Share trip plan|Packed)/)).toHaveCount(0);
 	await app.tap(/^Saved to your notebook/);
 	await expect(app.text("1 entry is waiting for you")).toBeVisible();
 

@@ -54,6 +54,15 @@ export const tripScenes: Scene[] = [
 		reach: editor(/Canoe week/, (app, t) => app.tap(new RegExp(`^${t("tripEditor.departure")}`))),
 	},
 	{
+		name: "editor-again",
+		query: "seed=demo&premium=1",
+		async reach(app, t) {
+			await openTrip(app, t, /Canoe week/);
+			for (const start of [t("trips.goAgain"), t("tripEditor.arrival")]) await app.tap(new RegExp(`^${start}`));
+			await app.tap(/\b30\b.*2027$/);
+		},
+	},
+	{
 		name: "editor-delete",
 		query: "seed=longest",
 		reach: editor(/^Expédition/, (app, t) => app.tap(t("tripEditor.delete"))),

@@ -1,15 +1,20 @@
 import * as v from "valibot";
-import { isDay } from "../calendar";
+import { isDay, shiftDay, type Day } from "../calendar";
 import type { ListSource } from "../packing/addItems";
 import { blankAsAbsent, typedPlace } from "../records/fields";
 import { MAX_TRIP_DAYS, tripSchema } from "../records/trip";
-import { tripDays, type TripDates } from "./status";
+import { tripDays, tripNights, type TripDates } from "./status";
 
 const { name, campground, siteNumber, confirmation, notes } = tripSchema.entries;
 
 /** A blank departure means the arrival day. */
 export function datesOf({ arrivalDate, departureDate }: TripDates): TripDates {
 	return { arrivalDate, departureDate: departureDate || arrivalDate };
+}
+
+/** The departure that makes a stay from `arrival` as long as an earlier one. */
+export function departureLike(earlier: TripDates, arrival: Day): Day {
+	return shiftDay(arrival, tripNights(earlier));
 }
 
 /** What is wrong with a trip's departure, as an error message. */

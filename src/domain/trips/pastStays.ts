@@ -1,11 +1,19 @@
 import type { Day } from "../calendar";
 import { groupBy, sortBy } from "../lists";
 import { placeOf, type Place } from "../place";
+import type { NotebookEntry } from "../records/notebook";
 import type { Trip } from "../records/trip";
 import { fold, searchBy } from "../search";
 
 /** What the camper last knew of a campground. The rating and place come from the latest stay that has them. */
-export type Stay = { campground: string; date: Day; siteNumber?: string; rating?: number; place?: Place };
+export type Stay = {
+	campground: string;
+	date: Day;
+	siteNumber?: string;
+	rating?: number;
+	place?: Place;
+	tripIds: string[];
+};
 
 const MOST_OFFERED = 3;
 const byCampground = searchBy<Trip>((trip) => trip.campground);
@@ -23,6 +31,14 @@ export function pastStays(trips: readonly Trip[], typed: string, today: Day): St
 			siteNumber,
 			rating: stays.find((trip) => trip.rating)?.rating,
 			place: stays.map(placeOf).find(Boolean),
+			tripIds: stays.map(({ id }) => id),
 		})),
 	);
+}
+
+/** The latest notes that the camper wrote after a trip to the campground. */
+export function lastNotes(entries: readonly NotebookEntry[], stay: Stay): string | undefined {
+	const visits = new Set(stay.tripIds);
+	const written = entries.filter(({ notes, tripId }) => notes && tripId && visits.has(tripId));
+	return sortBy(written, (entry) => entry.date).at(-1)?.notes;
 }

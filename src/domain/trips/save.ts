@@ -1,14 +1,19 @@
 import type { Added } from "../packing/addItems";
 import { settleTripList } from "../packing/tripList";
 import { combine, type Change, type Plan, type PlanContext } from "../records/change";
+import type { Meal } from "../records/meal";
 import type { TripValues } from "./form";
 import { rescheduleChange } from "./reschedule";
 import { statusOn, tripDays, type TripDates } from "./status";
 
-/** Copies the meals that fit the new trip's length. */
+/** The meals of an earlier trip that fit a new trip's length. */
+export function mealsFitting(meals: readonly Meal[], dates: TripDates): Meal[] {
+	const days = tripDays(dates);
+	return meals.filter((meal) => meal.dayIndex < days);
+}
+
 function copyMeals({ records, newId }: PlanContext, fromTripId: string, to: TripDates & { id: string }): Change {
-	const days = tripDays(to);
-	const fitting = records.of("meals", fromTripId).filter((meal) => meal.dayIndex < days);
+	const fitting = mealsFitting(records.of("meals", fromTripId), to);
 	const copies = new Map(fitting.map((meal) => [meal.id, { ...meal, id: newId(), tripId: to.id }]));
 	const ingredients = records.of("ingredients", fromTripId).flatMap((ingredient) => {
 		const meal = copies.get(ingredient.mealId);

@@ -23,7 +23,14 @@ import type { ScreenProps } from "../../../types/navigation";
 
 export type TripForm = UseFormReturn<TripFormInput, unknown, TripValues>;
 
-type TripEditor = { id: string; isNew: boolean; form: TripForm; save(): Promise<void>; remove(): Promise<void> };
+type TripEditor = {
+	id: string;
+	isNew: boolean;
+	repeated?: Trip;
+	form: TripForm;
+	save(): Promise<void>;
+	remove(): Promise<void>;
+};
 
 /** A repeated trip lends its place; its dates and booking belong to it alone. */
 function startingValues(trip: Trip | undefined, repeated: Trip | undefined, format: Format): TripFormInput {
@@ -99,5 +106,5 @@ export function useTripEditor({ navigation, route: { params } }: ScreenProps<"Tr
 		if (agreed && (await dispatch(commit(deleteTrip(id))))) leave(() => navigation.popToTop());
 	};
 
-	return { id, isNew: !params?.tripId, form, save, remove };
+	return { id, isNew: !params?.tripId, repeated, form, save, remove };
 }

@@ -19,12 +19,14 @@ export default function ActionsCard({ trip }: TripTabProps): ReactNode {
 	const share = useShareText();
 	return (
 		<RowsCard>
-			<ActionRow
-				icon="share-outline"
-				label={t("trips.share")}
-				detail={t("trips.shareHint")}
-				onPress={() => share(planText(t, format, trip))}
-			/>
+			{trip.status !== "completed" && (
+				<ActionRow
+					icon="share-outline"
+					label={t("trips.share")}
+					detail={t("trips.shareHint")}
+					onPress={() => share(planText(t, format, trip))}
+				/>
+			)}
 			<ActionRow
 				icon="repeat"
 				label={t("trips.goAgain")}

@@ -14,6 +14,7 @@ import { placeFieldText } from "../../../../i18n/placeText";
 import { useAll, useToday } from "../../../../store/hooks";
 import { layout, space } from "../../../../theme";
 import type { TripForm } from "../useTripEditor";
+import LastNotesCard from "./LastNotesCard";
 
 type Props = { form: TripForm; tripId: string };
 
@@ -58,6 +59,7 @@ export default function CampgroundField({ form, tripId }: Props): ReactNode {
 			autoCorrect={false}
 		>
 			{field.value === settled && current && lastStay(current)}
+			{field.value === settled && current && <LastNotesCard stay={current} />}
 			{field.value !== settled && stays.length > 0 && (
 				<RowsCard>
 					{stays.map((stay) => (

@@ -35,13 +35,17 @@ export default function OverviewScreen({ trip }: TripTabProps): ReactNode {
 				<SummaryCard trip={trip} />
 				{phase === "ended" && <CompleteButton trip={trip} />}
 				{phase === "completed" && <NotebookLinkCard trip={trip} />}
-				<Card>
-					<TripProgressRow trip={trip} onOpen={(tab) => navigation.navigate(tab)} />
-				</Card>
+				{phase === "completed" ? (
+					<ActionsCard trip={trip} />
+				) : (
+					<Card>
+						<TripProgressRow trip={trip} onOpen={(tab) => navigation.navigate(tab)} />
+					</Card>
+				)}
 				<TripSkyCard trip={trip} />
 				<DetailsCard trip={trip} />
 				{phase === "atCamp" && <CompleteButton trip={trip} />}
-				<ActionsCard trip={trip} />
+				{phase !== "completed" && <ActionsCard trip={trip} />}
 			</ScrollPage>
 		</Screen>
 	);

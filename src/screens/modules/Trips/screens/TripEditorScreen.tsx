@@ -16,7 +16,7 @@ const VERBATIM = { autoCorrect: false, spellCheck: false, autoComplete: "off", a
 
 export default function TripEditorScreen(props: ScreenProps<"TripEditor">): ReactNode {
 	const { t } = useTranslation();
-	const { id, isNew, form, save, remove } = useTripEditor(props);
+	const { id, isNew, repeated, form, save, remove } = useTripEditor(props);
 	const { control } = form;
 	return (
 		<FormScreen
@@ -26,7 +26,7 @@ export default function TripEditorScreen(props: ScreenProps<"TripEditor">): Reac
 		>
 			<TextField control={control} name="name" label={t("tripEditor.name")} autoFocus={!props.route.params} />
 			<CampgroundField form={form} tripId={id} />
-			<DatesField form={form} tripId={id} />
+			<DatesField form={form} tripId={id} repeated={repeated} />
 			<FieldPair widths={[120, 190]}>
 				<TextField control={control} name="siteNumber" label={t("tripEditor.site")} {...VERBATIM} />
 				<TextField control={control} name="confirmation" label={t("tripEditor.confirmation")} {...VERBATIM} />
