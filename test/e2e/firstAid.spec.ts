@@ -43,7 +43,8 @@ test("each case is named up front, numbered from 1, and hands over to the next t
 	await steps.getByRole("button", { name: "Child or baby CPR" }).click();
 	await expect(app.text(/about 4\scm deep/)).toBeVisible();
 	await app.tap("Back");
-	await expect(app.role("heading", "Choking")).toBeVisible();
+	await expect(app.role("heading", "Choking").first()).toBeInViewport();
+	await expect(steps).toBeInViewport();
 });
 
 test("the help box shows only the levels that a topic has", async ({ app }) => {

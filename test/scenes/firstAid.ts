@@ -33,7 +33,7 @@ export const firstAidScenes: Scene[] = [
 		name: "first-aid-list-injuries",
 		reach: inTurn(list, (app, t) => app.role("heading", t("firstAid.sections.injuries")).evaluate(toTop)),
 	},
-	{ name: "first-aid-search", reach: search("bite") },
+	{ name: "first-aid-search", reach: search("allerg") },
 	{ name: "first-aid-no-match", reach: search("xylophone") },
 	{ name: "first-aid-topic", reach: topic("cpr") },
 	{ name: "first-aid-topic-cases", reach: topic("choking") },

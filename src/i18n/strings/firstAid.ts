@@ -19,7 +19,7 @@ export const firstAid = defineStrings({
 		missing: "This topic is not in the guide",
 		allTopics: "See all topics",
 		whichCase: "Go straight to",
-		signs: "How to recognise it",
+		signs: "What to look for",
 		steps: "What to do",
 		avoid: "What not to do",
 		seekHelp: "When to seek help",
@@ -159,7 +159,7 @@ export const firstAid = defineStrings({
 		banner: "Esta guía no sustituye la atención profesional.",
 		search: "Buscar en primeros auxilios",
 		searchHint: "Quemadura, abeja, tobillo…",
-		notSure: "¿Dudas? Empieza aquí",
+		notSure: "¿Dudas? Empieza aquí",
 		sections: {
 			lifeThreatening: "Riesgo vital",
 			injuries: "Lesiones",

@@ -21,11 +21,13 @@ const QUERIES = {
 	drowning: "drowned, not breathing; se cayó al río",
 	shock: "shock; état de choc",
 	"head-spine": "hit his head; can't feel legs; concussion; broken neck; commotion; golpe en la cabeza",
-	fractures: "broken ankle; I broke my wrist; jambe cassée; hueso roto",
+	fractures:
+		"broken ankle; I broke my wrist; jambe cassée; hueso roto; can't walk; cant put weight on it; no puedo caminar",
 	burns: "brulure; BRÛLURES; burn; burned my hand; quemadura; je me suis brûlé",
 	"eye-injury": "oeil; œil; yeux; something in my eye; ojos; bear spray",
 	cuts: "cut; cut my finger; coupure; herida; me corté",
-	sprains: "twisted ankle; I twisted my ankle; cheville foulée; me torcí el tobillo",
+	sprains:
+		"twisted ankle; I twisted my ankle; cheville foulée; me torcí el tobillo; RICE; ace bandage; cant put weight on my foot",
 	nosebleed: "nose bleeding; saigne du nez",
 	blisters: "blisters; ampoule au pied; ampollas",
 	"heat-illness": "heat stroke; heat; insolation; golpe de calor",
@@ -55,6 +57,10 @@ test.each(LANGUAGES)("in %s, a title finds its topic first, and a keyword within
 		const missed = keywords[language].split(",").filter((word) => !search(word, language).slice(0, 3).includes(id));
 		expect(missed).toEqual([]);
 	}
+});
+
+test("animals, snakes and insects come before frostbite", () => {
+	expect(search("bite").slice(0, 3)).toEqual(["mammal-bites", "snakebite", "insect-stings"]);
 });
 
 test("a word is not found inside another", () => {

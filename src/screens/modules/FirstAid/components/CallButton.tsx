@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from "react-native";
 import Button from "../../../../components/Button";
 import { useRootNavigation } from "../../../../components/useRootNavigation";
 
-type Props = { style?: StyleProp<ViewStyle> };
+type Props = { compact?: boolean; style?: StyleProp<ViewStyle> };
 
 export default function CallButton(props: Props): ReactNode {
 	const { t } = useTranslation();

@@ -14,7 +14,7 @@ export default function FirstStepsRow(): ReactNode {
 	const half = [styles.button, { flexBasis: 136 * useWindowDimensions().fontScale }];
 	return (
 		<View style={styles.row}>
-			<CallButton style={half} />
+			<CallButton compact style={half} />
 			<Button compact kind="danger" label={t("firstAid.notSure")} onPress={() => open(FIRST_CHECK_ID)} style={half} />
 		</View>
 	);
@@ -22,5 +22,5 @@ export default function FirstStepsRow(): ReactNode {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-	button: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
+	button: { flexGrow: 1, minHeight: 50, paddingHorizontal: space.row, paddingVertical: space.xs },
 });

@@ -1,9 +1,10 @@
-import { useRef, type ReactNode } from "react";
+import { memo, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import AppText from "../../../../components/AppText";
 import Card from "../../../../components/Card";
+import type { ScrollWatch } from "../../../../components/frame/useScrolledPast";
 import SectionHeading from "../../../../components/SectionHeading";
 import { findTopics } from "../../../../content/firstAid";
 import type { Topic } from "../../../../domain/firstAid/topic";
@@ -17,9 +18,9 @@ import SeekHelpCard from "./SeekHelpCard";
 import TopicBadge from "./TopicBadge";
 import TopicRow from "./TopicRow";
 
-type Props = { topic: Topic };
+type Props = { topic: Topic; scrollWatch: ScrollWatch };
 
-export default function TopicPage({ topic }: Props): ReactNode {
+export default memo(function TopicPage({ topic, scrollWatch }: Props): ReactNode {
 	const { t } = useTranslation();
 	const text = useGuideText();
 	const animated = !useReducedMotion();
@@ -30,7 +31,7 @@ export default function TopicPage({ topic }: Props): ReactNode {
 		scroller.current?.scrollTo({ y: (tops.current[index] ?? 0) - space.sm, animated });
 
 	return (
-		<ScrollView ref={scroller} contentContainerStyle={layout.list}>
+		<ScrollView ref={scroller} {...scrollWatch} contentContainerStyle={layout.list}>
 			<View style={styles.opening}>
 				<View style={styles.title}>
 					<TopicBadge topic={topic} />
@@ -38,7 +39,9 @@ export default function TopicPage({ topic }: Props): ReactNode {
 						{text(topic.title)}
 					</AppText>
 				</View>
-				<AppText variant="strong">{text(topic.summary)}</AppText>
+				<AppText variant="strong" style={styles.summary}>
+					{text(topic.summary)}
+				</AppText>
 				<CareBanner />
 			</View>
 
@@ -79,11 +82,12 @@ export default function TopicPage({ topic }: Props): ReactNode {
 			))}
 		</ScrollView>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	opening: { gap: space.sm, paddingTop: space.row },
 	title: { ...layout.row, gap: space.row },
+	summary: { paddingHorizontal: space.xs },
 	signs: { paddingHorizontal: space.xs, paddingBottom: space.xs },
 	procedure: { marginBottom: space.row },
 });
