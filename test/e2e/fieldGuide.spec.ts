@@ -73,6 +73,10 @@ test("a search explains what it found, and what to do when it finds nothing", as
 	await app.type("Search species", "bobcat");
 	await expect(app.text("Mentioned in 1 description")).toBeVisible();
 
+	await app.type("Search species", "tick bite");
+	await expect(app.text("Lone star tick")).toBeVisible();
+	await expect(app.button("First aid: Ticks")).toBeVisible();
+
 	await app.type("Search species", "rattlesnake");
 	await expect(app.text("No species found")).toBeVisible();
 	await app.tap("First aid: Snakebite");
@@ -88,7 +92,7 @@ test("a harmful species gives its facts, its advice, its first aid and its look-
 	for (const words of [
 		/^Three pointed leaflets/,
 		/^Never burn the plant/,
-		/^Leaflets 2–6\sin long/,
+		/^Leaflets 2–\u20606\sin long/,
 		/^Forest edges/,
 		/^Eastern North America/,
 		"Anacardiaceae",
@@ -105,6 +109,15 @@ test("a harmful species gives its facts, its advice, its first aid and its look-
 	await app.tap("Back");
 	await app.text("ncbi:43853").scrollIntoViewIfNeeded();
 	await expect(app.role("heading", "Eastern poison ivy").first()).toBeInViewport();
+});
+
+test("turning the phone keeps the chosen picture", async ({ app, page }) => {
+	await openGuide(app);
+	await openSpecies(app, "Moose");
+	await app.role("radio", "In the field").click();
+	await page.setViewportSize({ width: 844, height: 390 });
+	await expect(app.role("heading", "Identifying features")).toBeInViewport();
+	await expect(app.role("img", /for the field/)).toBeInViewport({ ratio: 0.95 });
 });
 
 test("the second picture comes by a swipe or a tap, with its caption in the camper's units", async ({ app, page }) => {

@@ -31,6 +31,7 @@ export const fieldGuideScenes: Scene[] = [
 	scene("guide-birds", birds),
 	scene("guide-search", search("canad")),
 	scene("guide-misspelt", search("racoon")),
+	scene("guide-with-first-aid", search("tick tique garrapata")),
 	scene("guide-filtered-out", birds, search("tique")),
 	scene("guide-no-match", search("snake")),
 	scene("species-harmful", open("Toxicodendron radicans")),

@@ -12,11 +12,14 @@ const KIND_WORDS: Record<Kind, string> = {
 	arachnid: "arachnid bug arachnide arácnido bicho",
 };
 
+const HARMFUL = "harmful dangerous dangereux dangereuse peligroso peligrosa";
+const HARMFUL_PLANT = `${HARMFUL} poisonous toxic toxique vénéneuse tóxica venenosa`;
+
 /** `tails` run from each word to the name's end without spaces, so that "bluejay" finds "Blue jay". */
 export type Name = { text: string; language?: Language; terms: string[]; tails: string[]; tailTerms: string[] };
 
 /** `tags` are the terms of the kind, the order, the family and the hazard. */
-type Entry = { names: Name[]; tags: Set<string>; lines: Partial<Record<Language, string[][]>> };
+type Entry = { names: Name[]; tags: Set<string> };
 
 function nameFor(text: string, language?: Language): Name {
 	const words = fold(text).split(" ");
@@ -31,13 +34,6 @@ export const entryFor = memoized((species: Species): Entry => {
 		[inLanguage(commonName, language), ...otherNames[language]].map((text) => nameFor(text, language)),
 	);
 	const tags = [KIND_WORDS[kindOf(species)], taxonomy.order, taxonomy.family, ...Object.values(hazard?.label ?? {})];
-	return { names: [...names, nameFor(scientificName)], tags: new Set(termsOf(tags.join(" "))), lines: {} };
+	if (hazard) tags.push(species.group === "plant" ? HARMFUL_PLANT : HARMFUL);
+	return { names: [...names, nameFor(scientificName)], tags: new Set(termsOf(tags.join(" "))) };
 });
-
-/** The terms of each feature, each look-alike and the caption. Only a query that names no species needs them. */
-export function linesOf(species: Species, language: Language): string[][] {
-	const { features, lookAlikes, fieldCaption } = species;
-	return (entryFor(species).lines[language] ??= [...features, ...lookAlikes, { text: fieldCaption }].map(({ text }) =>
-		termsOf(inLanguage(text, language)),
-	));
-}

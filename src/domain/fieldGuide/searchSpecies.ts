@@ -2,14 +2,15 @@ import { inLanguage, type Language } from "../language";
 import { sortBy } from "../lists";
 import { fold } from "../search";
 import { isNear, NOT, SHORTEST_MISSPELLING, termsOf } from "../terms";
-import { entryFor, linesOf, type Name } from "./searchIndex";
+import { describedBy, ofSortNamed } from "./descriptions";
+import { entryFor, type Name } from "./searchIndex";
 import type { Species } from "./species";
 
 /** `otherName` is the name that was found, where it is neither of the two that a row shows. */
 export type Match = { species: Species; otherName?: string };
 
-/** A query that fits no `name` is looked for in each `description`, and last of all taken for a `misspelling`. */
-type Found = { matches: Match[]; basis: "everything" | "name" | "description" | "misspelling" };
+/** A query that fits no `name` is looked for in each `description`, and failing that gets the `closest` names. */
+type Found = { matches: Match[]; basis: "everything" | "name" | "description" | "closest" };
 
 const SCORE = { wholeWords: 4, readersLanguage: 2, shown: 1.5, wholeName: 1 };
 
@@ -26,7 +27,9 @@ function wordsOf(folded: string): Word[] {
 	return meaningful.length > 0 ? meaningful : words;
 }
 
-const has = ({ terms }: Pick<Name, "terms">, { term = "" }: Word): boolean => terms.includes(term);
+const matchesOf = (found: readonly Species[]): Match[] => found.map((species) => ({ species }));
+
+const has = ({ terms }: Name, { term = "" }: Word): boolean => terms.includes(term);
 
 const starts = ({ tails }: Name, typed: string): boolean => tails.some((tail) => tail.startsWith(typed));
 
@@ -61,23 +64,17 @@ function rank(all: readonly Species[], folded: string, language: Language, forgi
 	return sortBy(ranked, ({ score }) => -score).map(({ match }) => match);
 }
 
-function describedBy(all: readonly Species[], folded: string, language: Language): Match[] {
-	const words = wordsOf(folded);
-	return all
-		.filter((species) => linesOf(species, language).some((terms) => words.every((word) => has({ terms }, word))))
-		.map((species) => ({ species }));
-}
-
 /**
  * The species with a name, in any language, that holds every word of the query: best first, and equals in the guide's
  * order. An empty query gives them all.
  */
 export function searchSpecies(all: readonly Species[], query: string, language: Language): Found {
 	const folded = fold(query);
-	if (!folded) return { matches: all.map((species) => ({ species })), basis: "everything" };
+	if (!folded) return { matches: matchesOf(all), basis: "everything" };
 	const named = rank(all, folded, language, false);
 	if (named.length > 0) return { matches: named, basis: "name" };
 	const described = describedBy(all, folded, language);
-	if (described.length > 0) return { matches: described, basis: "description" };
-	return { matches: rank(all, folded, language, true), basis: "misspelling" };
+	if (described.length > 0) return { matches: matchesOf(described), basis: "description" };
+	const misspelt = rank(all, folded, language, true);
+	return { matches: misspelt.length > 0 ? misspelt : matchesOf(ofSortNamed(all, folded, language)), basis: "closest" };
 }

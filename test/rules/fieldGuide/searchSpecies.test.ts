@@ -81,15 +81,52 @@ test.each([
 	["Queen Anne's lace", "description", "Poison hemlock"],
 	["black berries", "description", "Deadly nightshade"],
 	["geese", "description", "Canada goose"],
-	["racoon", "misspelling", "Raccoon"],
-	["poisen ivy", "misspelling", "Eastern poison ivy"],
-	["chipmonk", "misspelling", "Eastern chipmunk"],
+	["racoon", "closest", "Raccoon"],
+	["poisen ivy", "closest", "Eastern poison ivy"],
+	["chipmonk", "closest", "Eastern chipmunk"],
 ])("%j is found by %s", (query, basis, name) => {
 	expect(names(search(query))).toEqual([name]);
 	expect(search(query).basis).toBe(basis);
 });
 
+const THREE_LEAVED = ["Eastern poison ivy", "Pacific poison oak"];
+const TICKS = ["Blacklegged tick (deer tick)", "American dog tick", "Lone star tick"];
+const BEARS = ["American black bear", "Brown bear (grizzly)"];
+
 test.each([
+	["leaves of three", "en", THREE_LEAVED],
+	["plant with 3 leaves", "en", THREE_LEAVED],
+	["shiny leaves", "en", THREE_LEAVED],
+	["trois feuilles", "fr", THREE_LEAVED],
+	["planta de tres hojas", "es", THREE_LEAVED],
+	["white berries", "en", [...THREE_LEAVED, "Poison sumac"]],
+	["baies blanches", "fr", [...THREE_LEAVED, "Poison sumac"]],
+	["bayas blancas", "es", [...THREE_LEAVED, "Poison sumac"]],
+	["hairy vine", "en", ["Eastern poison ivy"]],
+	["tick with a white dot", "en", ["Lone star tick"]],
+	["tique avec un point blanc", "fr", ["Lone star tick"]],
+	["garrapata con punto blanco", "es", ["Lone star tick"]],
+	["bear tracks", "en", BEARS],
+	["traces d’ours", "fr", BEARS],
+	["bear scat", "en", BEARS],
+	["tiny tick", "en", TICKS],
+	["picadura de garrapata", "es", TICKS],
+])("%j, as a camper describes it in %s, starts with %j", (query, language, expected) => {
+	expect(names(search(query, language)).slice(0, expected.length)).toEqual(expected);
+});
+
+test.each([
+	["poisonous plants", "en"],
+	["plantes toxiques", "fr"],
+	["plantas venenosas", "es"],
+])("%j lists every plant with a warning, and no other", (query, language) => {
+	const harmful = all.filter(({ group, hazard }) => group === "plant" && hazard);
+	expect(search(query, language).matches).toEqual(harmful.map((species) => ({ species })));
+});
+
+test.each([
+	["black snake", "en", "snakebite"],
+	["red mushroom", "en", "swallowed-poison"],
 	["rattlesnake", "en", "snakebite"],
 	["champignon", "fr", "swallowed-poison"],
 	["serpiente", "es", "snakebite"],

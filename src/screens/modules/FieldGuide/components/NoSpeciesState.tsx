@@ -2,22 +2,20 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../../../components/Button";
 import EmptyState from "../../../../components/EmptyState";
-import { loadTopics } from "../../../../content/firstAid";
-import { topicInstead } from "../../../../domain/fieldGuide/topicInstead";
-import { useLocale } from "../../../../i18n/locale";
+import type { Topic } from "../../../../domain/firstAid/topic";
 import FirstAidButton from "./FirstAidButton";
 
 type Props = {
-	query: string;
+	/** The first aid that the search may have been for. */
+	topic?: Topic;
 	/** There are matches, and the chips leave them all out. */
 	filteredOut: boolean;
 	onClearFilter(): void;
 	onClearSearch(): void;
 };
 
-export default function NoSpeciesState({ query, filteredOut, onClearFilter, onClearSearch }: Props): ReactNode {
+export default function NoSpeciesState({ topic, filteredOut, onClearFilter, onClearSearch }: Props): ReactNode {
 	const { t } = useTranslation();
-	const { language } = useLocale();
 	if (filteredOut) {
 		return (
 			<EmptyState icon="filter" title={t("fieldGuide.filteredOut")}>
@@ -25,7 +23,6 @@ export default function NoSpeciesState({ query, filteredOut, onClearFilter, onCl
 			</EmptyState>
 		);
 	}
-	const topic = topicInstead(loadTopics(), query, language);
 	const showAll = (): void => {
 		onClearFilter();
 		onClearSearch();

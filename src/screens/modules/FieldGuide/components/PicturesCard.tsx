@@ -11,26 +11,25 @@ import { useGuideText } from "../../../../i18n/useGuideText";
 import { layout, space } from "../../../../theme";
 import Picture from "./Picture";
 
-type Props = { species: Species };
+type Props = { species: Species; page: number; onPageChange(page: number): void };
 
-export default function PicturesCard({ species }: Props): ReactNode {
+export default function PicturesCard({ species, page, onPageChange }: Props): ReactNode {
 	const { t } = useTranslation();
 	const text = useGuideText();
 	const { Pager } = useServices();
-	const [page, setPage] = useState(0);
 	// A pager takes its page only when it mounts, so a chip starts a new one.
 	const [start, setStart] = useState({ page, key: 0 });
 	// The screen opens with the plate alone, and the picture beside it is drawn next.
 	const settled = useDeferredValue(true, false);
 	const turnTo = (wanted: number): void => {
 		if (wanted !== page) setStart({ page: wanted, key: start.key + 1 });
-		setPage(wanted);
+		onPageChange(wanted);
 	};
 
 	return (
 		<View>
 			<Card style={styles.paper}>
-				<Pager key={start.key} initialPage={start.page} onPageChange={setPage} style={layout.fill}>
+				<Pager key={start.key} initialPage={start.page} onPageChange={onPageChange} style={layout.fill}>
 					{PICTURE_KINDS.map((kind, index) => (
 						<View
 							key={kind}

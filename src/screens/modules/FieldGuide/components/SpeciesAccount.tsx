@@ -18,6 +18,9 @@ import TaxonomyCard from "./TaxonomyCard";
 
 type Props = { species: Species };
 
+/** A long title then breaks before "(deer tick)", and not inside it. */
+const withAsideUnbroken = (name: string): string => name.replace(/ (?=[^(]*\))/g, "\u00a0");
+
 /** All that the guide says of a species. The features come first, so that they share the screen with their plate. */
 export default memo(function SpeciesAccount({ species }: Props): ReactNode {
 	const { t } = useTranslation();
@@ -28,7 +31,7 @@ export default memo(function SpeciesAccount({ species }: Props): ReactNode {
 		<>
 			<View style={styles.inset}>
 				<AppText role="heading" variant="title">
-					{text(species.commonName)}
+					{withAsideUnbroken(text(species.commonName))}
 				</AppText>
 				<View style={layout.wrap}>
 					<AppText variant="italic" tone="muted">

@@ -7,11 +7,14 @@ import { listProps } from "../../../../components/frame/listProps";
 import Screen from "../../../../components/frame/Screen";
 import SectionHeading from "../../../../components/SectionHeading";
 import { loadSpecies } from "../../../../content/fieldGuide";
+import { loadTopics } from "../../../../content/firstAid";
 import { byCategory } from "../../../../domain/fieldGuide/listing";
 import { searchSpecies } from "../../../../domain/fieldGuide/searchSpecies";
+import { topicInstead } from "../../../../domain/fieldGuide/topicInstead";
 import { useLocale } from "../../../../i18n/locale";
 import { space } from "../../../../theme";
 import FilterChips, { type Filter } from "../components/FilterChips";
+import FirstAidButton from "../components/FirstAidButton";
 import NoSpeciesState from "../components/NoSpeciesState";
 import SpeciesRow from "../components/SpeciesRow";
 
@@ -29,6 +32,10 @@ export default function FieldGuideScreen(): ReactNode {
 	const { matches, basis } = useMemo(() => searchSpecies(loadSpecies(), query, language), [query, language]);
 	const listing = useMemo(() => byCategory(matches, filter.harmfulOnly), [matches, filter.harmfulOnly]);
 	const rows = listing[filter.category];
+	const topic = useMemo(
+		() => (basis === "closest" ? topicInstead(loadTopics(), query, language) : undefined),
+		[basis, query, language],
+	);
 
 	return (
 		<Screen header={<Header title={t("screens.FieldGuide")} />}>
@@ -56,9 +63,10 @@ export default function FieldGuideScreen(): ReactNode {
 						<SpeciesRow {...item} />
 					</>
 				)}
+				ListFooterComponent={topic && rows.length > 0 ? <FirstAidButton topic={topic} /> : null}
 				ListEmptyComponent={
 					<NoSpeciesState
-						query={query}
+						topic={topic}
 						filteredOut={matches.length > 0}
 						onClearFilter={() => setFilter(NO_FILTER)}
 						onClearSearch={() => setTyped("")}

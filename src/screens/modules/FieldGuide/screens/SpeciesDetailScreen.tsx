@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Header from "../../../../components/frame/Header";
 import Screen from "../../../../components/frame/Screen";
 import ScrollPage from "../../../../components/frame/ScrollPage";
+import { useScrolledPast } from "../../../../components/frame/useScrolledPast";
 import { findSpecies } from "../../../../content/fieldGuide";
 import { useGuideText } from "../../../../i18n/useGuideText";
 import { COLUMN_WIDTH, layout, space } from "../../../../theme";
@@ -14,33 +15,27 @@ import SpeciesAccount from "../components/SpeciesAccount";
 export default function SpeciesDetailScreen({ route }: ScreenProps<"SpeciesDetail">): ReactNode {
 	const { t } = useTranslation();
 	const text = useGuideText();
-	const [pastName, setPastName] = useState(false);
+	// Kept here, since turning the phone moves the pictures and mounts them anew.
+	const [page, setPage] = useState(0);
 	const { width, height } = useWindowDimensions();
 	const species = findSpecies(route.params.speciesId);
 	// On its side, a phone is lower than a full-width plate, so the pictures stand beside the text.
 	const beside = width > height;
 	// The pictures, their chips and the name are together about as tall as the column is wide.
-	const nameEnd = beside ? 60 : Math.min(width, COLUMN_WIDTH);
+	const [pastName, scrollWatch] = useScrolledPast(beside ? 60 : Math.min(width, COLUMN_WIDTH));
 	const title = species && pastName ? text(species.commonName) : t("screens.FieldGuide");
+	const pictures = species && <PicturesCard species={species} page={page} onPageChange={setPage} />;
 	return (
 		<Screen header={<Header title={title} />}>
 			{species && (
 				<View style={styles.columns}>
 					{beside && (
 						<View style={{ width: Math.min(width * 0.45, height * 0.92) }}>
-							<ScrollPage contentContainerStyle={styles.side}>
-								<PicturesCard species={species} />
-							</ScrollPage>
+							<ScrollPage contentContainerStyle={styles.side}>{pictures}</ScrollPage>
 						</View>
 					)}
-					<ScrollPage
-						tabIndex={0}
-						scrollEventThrottle={100}
-						onScroll={({ nativeEvent }) => setPastName(nativeEvent.contentOffset.y > nameEnd)}
-						style={layout.fill}
-						contentContainerStyle={styles.page}
-					>
-						{!beside && <PicturesCard species={species} />}
+					<ScrollPage tabIndex={0} {...scrollWatch} style={layout.fill} contentContainerStyle={styles.page}>
+						{!beside && pictures}
 						<SpeciesAccount species={species} />
 					</ScrollPage>
 				</View>
