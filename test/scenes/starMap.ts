@@ -39,7 +39,11 @@ const search =
 		await app.tap(t("starMap.search.title"));
 		if (query) await app.type(t("starMap.search.field"), query);
 	};
-const first: Step = (app) => app.button(/°/).first().click();
+const first: Step = (app, t) =>
+	app
+		.button(new RegExp(`°|${t("starMap.belowHorizon")}`))
+		.first()
+		.click();
 
 export const starMapScenes: Scene[] = [
 	scene("summer", {}),

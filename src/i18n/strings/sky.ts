@@ -127,7 +127,7 @@ export const sky = defineStrings({
 			in: { rise: "Lever dans {{length}}", set: "Coucher dans {{length}}" },
 			light: { rise: "Aube à {{time}}", set: "Nuit à {{time}}" },
 			up: "Le soleil ne se couche pas",
-			down: "Le soleil ne se lève pas",
+			down: "Le soleil ne se lève pas",
 			length: "Durée du jour",
 			longer: "{{length}} de plus que la veille",
 			shorter: "{{length}} de moins que la veille",

@@ -30,6 +30,7 @@ export const starMap = defineStrings({
 		},
 		above: "{{direction}}, {{degrees}}° up",
 		below: "{{direction}}, {{degrees}}° below the horizon",
+		height: "{{degrees}}° up",
 		belowHorizon: "Below horizon",
 		kinds: {
 			star: "Star",
@@ -61,7 +62,7 @@ export const starMap = defineStrings({
 		redMode: "Mode nuit rouge",
 		zoomIn: "Zoom avant",
 		zoomOut: "Zoom arrière",
-		follow: "Suivre la boussole",
+		follow: "Mode boussole",
 		centre: "Centrer",
 		dismiss: "Masquer le conseil",
 		hints: {
@@ -84,6 +85,7 @@ export const starMap = defineStrings({
 		},
 		above: "{{direction}}, à {{degrees}}° de hauteur",
 		below: "{{direction}}, à {{degrees}}° sous l’horizon",
+		height: "hauteur {{degrees}}°",
 		belowHorizon: "Sous l’horizon",
 		kinds: {
 			star: "Étoile",
@@ -144,6 +146,7 @@ export const starMap = defineStrings({
 		},
 		above: "{{direction}}, a {{degrees}}° de altura",
 		below: "{{direction}}, {{degrees}}° bajo el horizonte",
+		height: "altura {{degrees}}°",
 		belowHorizon: "Bajo el horizonte",
 		kinds: {
 			star: "Estrella",

@@ -10,7 +10,7 @@ import type { Box, Point, Size } from "../../../../../domain/starMap/lens";
 import { pick } from "../../../../../domain/starMap/pick";
 import { positionIn } from "../../../../../domain/starMap/skyNow";
 import type { SkyObject } from "../../../../../domain/starMap/skyObject";
-import { layout } from "../../../../../theme";
+import { layout, usePalette } from "../../../../../theme";
 import BottomBar from "./BottomBar";
 import { createCameraRig } from "./cameraRig";
 import CompassHint from "./CompassHint";
@@ -34,6 +34,7 @@ type Props = {
 };
 
 export default function LiveMap({ place, phonePlace, placeLabel, onChangePlace }: Props): ReactNode {
+	const palette = usePalette();
 	const { width, height } = useWindowDimensions();
 	const [size, setSize] = useState<Size>({ width, height });
 	const still = useReducedMotion();
@@ -91,7 +92,8 @@ export default function LiveMap({ place, phonePlace, placeLabel, onChangePlace }
 
 	return (
 		<View
-			style={layout.fill}
+			// Until the sky is redrawn for a turned phone, the theme's pale page would flash beside it.
+			style={[layout.fill, { backgroundColor: palette.page }]}
 			onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)}
 		>
 			<GestureDetector gesture={gesture}>

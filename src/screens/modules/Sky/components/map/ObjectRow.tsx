@@ -9,7 +9,6 @@ import { nearestPoint } from "../../../../../domain/starMap/compassPoints";
 import { positionIn, type Sky } from "../../../../../domain/starMap/skyNow";
 import type { SkyObject } from "../../../../../domain/starMap/skyObject";
 import { layout, space } from "../../../../../theme";
-import { positionText } from "./objectText";
 
 const ICONS: Record<SkyObject["kind"], IconName> = {
 	sun: "sunny",
@@ -28,14 +27,12 @@ function ObjectRow({ sky, object, onChoose }: Props): ReactNode {
 	const { t } = useTranslation();
 	const position = positionIn(sky, object);
 	const degrees = Math.round(position.altitude);
-	const direction = t(`starMap.points.${nearestPoint(position.azimuth)}`);
+	const direction = t(`starMap.directions.${nearestPoint(position.azimuth)}`);
+	const where =
+		degrees < 0 ? [t("starMap.belowHorizon")] : [direction, t("starMap.height", { degrees: Math.abs(degrees) })];
 	const detail = [t(`starMap.kinds.${object.kind}`), ...object.aliases.slice(0, 1)].join(" · ");
 	return (
-		<Tap
-			aria-label={`${object.name}, ${detail}, ${positionText(t, position)}`}
-			onPress={() => onChoose(object)}
-			style={styles.row}
-		>
+		<Tap aria-label={[object.name, detail, ...where].join(", ")} onPress={() => onChoose(object)} style={styles.row}>
 			<IconTile name={ICONS[object.kind]} tone={"magnitude" in object ? "highlight" : "accent"} size={38} />
 			<View style={layout.fill}>
 				<AppText variant="strong">{object.name}</AppText>
@@ -44,7 +41,7 @@ function ObjectRow({ sky, object, onChoose }: Props): ReactNode {
 				</AppText>
 			</View>
 			<AppText variant="caption" tone={degrees < 0 ? "muted" : "text"} style={styles.where}>
-				{degrees < 0 ? t("starMap.belowHorizon") : t("starMap.above", { direction, degrees: Math.abs(degrees) })}
+				{where.join("\n")}
 			</AppText>
 		</Tap>
 	);

@@ -44,7 +44,7 @@ export default function DayBar({ day, trip, onPick }: Props): ReactNode {
 	return (
 		<View style={styles.bar}>
 			{step(-1)}
-			<Tap aria-label={`${t("sky.date")}, ${date}`} onPress={pick} style={styles.date}>
+			<Tap aria-label={`${t("sky.date")}, ${title}`} onPress={pick} style={styles.date}>
 				<AppText aria-live="polite" variant="subtitle" center style={layout.shrink}>
 					{title.charAt(0).toUpperCase() + title.slice(1)}
 				</AppText>
