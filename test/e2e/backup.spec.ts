@@ -127,7 +127,7 @@ test("a damaged photo is noticed, and the rest can be restored", async ({ app })
 	await app.tap("Restore");
 	await expect(app.text("1 photo is damaged")).toBeVisible();
 	await app.tap("Restore the rest");
-	await expect(app.text(/^Added: 3 trips, .* 2 photos\.$/)).toBeVisible();
+	await expect(app.text(/^Added: 3\strips, .* 2\sphotos\.$/)).toBeVisible();
 });
 
 for (const query of ["seed=demo", "seed=demo&theme=trailhead", "seed=longest&theme=nighthike"]) {

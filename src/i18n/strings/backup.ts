@@ -121,7 +121,7 @@ export const backup = defineStrings({
 	},
 	fr: {
 		section: "Vos données",
-		noBackup: "Rien n’est sauvegardé automatiquement. Faites un export avant de changer de téléphone.",
+		noBackup: "Il n’y a pas de copie de secours automatique. Exportez vos données avant de changer de téléphone.",
 		keepOpen: "Gardez Campluna ouvert jusqu’à la fin.",
 		stop: "Arrêter",
 		goOn: "Continuer",
@@ -150,7 +150,7 @@ export const backup = defineStrings({
 			holds: "Dans cet export",
 			nothingNew: "Rien de nouveau à restaurer",
 			toAdd: "{{amount, number}} à ajouter",
-			rule: "Il est fusionné avec le contenu du téléphone. Si un élément figure des deux côtés, la version la plus récente est conservée.",
+			rule: "L’export est fusionné avec le contenu du téléphone. Si un élément figure des deux côtés, la version la plus récente est conservée.",
 			proceed: "Restaurer",
 			done: "Export restauré",
 			unsaved: "Restauré, mais pas encore enregistré",
@@ -276,7 +276,7 @@ export const backup = defineStrings({
 			proceed: "Restaurar",
 			done: "Exportación restaurada",
 			unsaved: "Restaurada, pero aún sin guardar",
-			added: "Se añadió: {{list}}.",
+			added: "Contenido añadido: {{list}}.",
 			updated: "Los cambios de la exportación ya están en este teléfono.",
 			failed: "No se restauró nada",
 			fault:

@@ -61,7 +61,7 @@ export default function EntryPage({ entry, resumed, onEdit }: Props): ReactNode 
 						<ActionRow
 							icon="trail-sign-outline"
 							label={t("notebook.openTrip")}
-							detail={`${trip.name} · ${format.dayRange(trip.arrivalDate, trip.departureDate)}`}
+							detail={`${trip.name}\n${format.dayRange(trip.arrivalDate, trip.departureDate)}`}
 							onPress={() => navigation.navigate("Trip", { tripId: trip.id }, { pop: true })}
 						/>
 					)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import Button from "../../../../../components/Button";
 import FieldNote from "../../../../../components/forms/FieldNote";
 import type { IconName } from "../../../../../components/Icon";
@@ -7,6 +8,7 @@ import type { Remarks } from "../../../../../domain/backup/merge";
 import { dayOf } from "../../../../../domain/calendar";
 import { useFormat } from "../../../../../i18n/locale";
 import type { Preview } from "../../../../../store/backup/restore";
+import { space } from "../../../../../theme";
 import { sizeText } from "./backupText";
 import ContentsCard from "./ContentsCard";
 import RemarkCard from "./RemarkCard";
@@ -29,10 +31,10 @@ export default function PreviewPanel({ preview, proceed, onCancel }: Props): Rea
 	const made = Date.parse(source.exportedAt);
 	// Cancel keeps the place that it has during the work, so a late or double tap cannot do the opposite.
 	const buttons = changesAnything ? (
-		<>
-			<Button label={t("backup.restore.proceed")} onPress={proceed} />
-			<Button kind="neutral" label={t("common.cancel")} onPress={onCancel} />
-		</>
+		<View style={styles.choices}>
+			<Button kind="neutral" label={t("common.cancel")} onPress={onCancel} style={styles.choice} />
+			<Button label={t("backup.restore.proceed")} onPress={proceed} style={styles.choice} />
+		</View>
 	) : (
 		<Button label={t("common.ok")} onPress={onCancel} />
 	);
@@ -53,3 +55,8 @@ export default function PreviewPanel({ preview, proceed, onCancel }: Props): Rea
 		</StagePanel>
 	);
 }
+
+const styles = StyleSheet.create({
+	choices: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+	choice: { flexGrow: 1 },
+});

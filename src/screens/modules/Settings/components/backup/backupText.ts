@@ -23,7 +23,7 @@ export function causeText(t: TFunction, format: Format, cause: Cause): string {
 /** "Added: 7 trips, 6 photos". */
 export function addedText(t: TFunction, added: Counts): string {
 	const parts = COUNTED.filter((name) => added[name] > 0).map((name) =>
-		t(`backup.counts.${name}`, { count: added[name] }),
+		t(`backup.counts.${name}`, { count: added[name] }).replace(" ", "\u00a0"),
 	);
 	return parts.length > 0 ? t("backup.restore.added", { list: parts.join(", ") }) : t("backup.restore.updated");
 }
