@@ -166,3 +166,14 @@ test.describe("in Canadian French, 320 wide", () => {
 		await expect(app.button("Unité 1, c. à thé")).toBeVisible();
 	});
 });
+
+test("pasted ingredients are guarded, and the days chosen for a copy stay in sight", async ({ app }) => {
+	await openWeekend(app);
+	await mealCell(app, "Dinner, Friday").click();
+	await app.tap("Paste ingredients");
+	await app.type("One item a line", "Salt");
+	for (const name of ["Add 1 item", "Close", "Keep editing", "Copy to other days"]) await app.tap(name);
+	await app.role("checkbox", "All free days").click();
+	for (const name of ["Paste ingredients", "Close"]) await app.tap(name);
+	await expect(app.role("checkbox", "All free days")).toBeChecked();
+});

@@ -18,7 +18,7 @@ const TITLES_NAMED = 4;
 export default memo(function CopyDaysField({ trip, meals, cell, control }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { value: chosen, onChange } = useController({ control, name: "copyTo" }).field;
-	const [open, setOpen] = useState(false);
+	const [open, setOpen] = useState(chosen.length > 0);
 
 	if (!open) {
 		const unfold = (): void => {
