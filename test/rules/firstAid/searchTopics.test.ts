@@ -22,7 +22,7 @@ const QUERIES = {
 	shock: "shock; état de choc",
 	"head-spine": "hit his head; can't feel legs; concussion; broken neck; commotion; golpe en la cabeza",
 	fractures:
-		"broken ankle; I broke my wrist; jambe cassée; hueso roto; can't walk; cant put weight on it; no puedo caminar",
+		"broken ankle; I broke my wrist; jambe cassée; hueso roto; cant put weight on it",
 	burns: "brulure; BRÛLURES; burn; burned my hand; quemadura; je me suis brûlé",
 	"eye-injury": "oeil; œil; yeux; something in my eye; ojos; bear spray",
 	cuts: "cut; cut my finger; coupure; herida; me corté",
@@ -57,6 +57,15 @@ test.each(LANGUAGES)("in %s, a title finds its topic first, and a keyword within
 		const missed = keywords[language].split(",").filter((word) => !search(word, language).slice(0, 3).includes(id));
 		expect(missed).toEqual([]);
 	}
+});
+
+test.each([
+	["en", "can't walk", "straight"],
+	["fr", "il ne peut pas marcher", "droit"],
+	["es", "no puede caminar", "recto"],
+])("in %s, %j may be the leg or the brain, and with %j it is the brain", (language, query, straight) => {
+	expect(search(query, language).slice(0, 3)).toEqual(["stroke", "fractures", "sprains"]);
+	expect(search(`${query} ${straight}`, language).slice(0, 2)).toEqual(["stroke", "altitude-sickness"]);
 });
 
 test("animals, snakes and insects come before frostbite", () => {
