@@ -21,8 +21,7 @@ const QUERIES = {
 	drowning: "drowned, not breathing; se cayó al río",
 	shock: "shock; état de choc",
 	"head-spine": "hit his head; can't feel legs; concussion; broken neck; commotion; golpe en la cabeza",
-	fractures:
-		"broken ankle; I broke my wrist; jambe cassée; hueso roto; cant put weight on it",
+	fractures: "broken ankle; I broke my wrist; jambe cassée; hueso roto; cant put weight on it",
 	burns: "brulure; BRÛLURES; burn; burned my hand; quemadura; je me suis brûlé",
 	"eye-injury": "oeil; œil; yeux; something in my eye; ojos; bear spray",
 	cuts: "cut; cut my finger; coupure; herida; me corté",
