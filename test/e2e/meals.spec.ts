@@ -26,7 +26,7 @@ test("Enter moves on and adds rows, a typed line fills its fields, and the last 
 	await app.tap("Meals, 1 planned");
 	await mealCell(app, "Dinner, Friday").click();
 	await expectRow(app, 1, "riz", "500", "g");
-	await expectRow(app, 2, "Stock", "1½", "cup");
+	await expectRow(app, 2, "Stock", "1½", "cups");
 	await expectRow(app, 3, "Salt", "", "No unit");
 	await expectRow(app, 4, "Parmesan", "80", "g");
 });

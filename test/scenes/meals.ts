@@ -65,7 +65,7 @@ export const mealsScenes: Scene[] = [
 	{
 		name: "meal-longest",
 		query: "seed=longest",
-		reach: fromHome("meals", (app, t) => app.tap(new RegExp(`^${t("meals.slots.dinner")},.*Expédition`))),
+		reach: fromHome("meals", (app, t) => app.tap(new RegExp(`^${t("meals.slots.dinner")},.*Exp`))),
 	},
 	{ name: "meal-paste", query: "seed=demo", reach: newMeal((app, t) => app.tap(t("meals.paste.title"))) },
 	{

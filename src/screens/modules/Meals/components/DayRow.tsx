@@ -44,7 +44,7 @@ export default memo(function DayRow({ day, dayIndex, isToday, metrics, onOpen, .
 					return (
 						<MealCell
 							key={slot}
-							label={t("meals.cell", { slot: slotName, day: spoken, title: titles[slot] ?? t("meals.add") })}
+							label={(title = t("meals.add")) => t("meals.cell", { slot: slotName, day: spoken, title })}
 							slotName={slotName}
 							title={titles[slot]}
 							isToday={isToday}

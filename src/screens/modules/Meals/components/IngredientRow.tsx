@@ -37,10 +37,9 @@ export default memo(function IngredientRow({ control, index, isLast, actions }: 
 	const quantity = useController({ control, name: `ingredients.${index}.quantity` });
 	const unit = useController({ control, name: `ingredients.${index}.unit` }).field.value;
 	const number = index + 1;
-	const unitName = unitText(t, unit);
 	const count = readQuantity(quantity.field.value);
-	const unitShown =
-		unit === "none" ? t("meals.unit") : unitText(t, unit, typeof count === "number" ? count : undefined);
+	const unitName = unitText(t, unit, typeof count === "number" ? count : undefined);
+	const unitShown = unit === "none" ? t("meals.unit") : unitName;
 	const largeText = width / fontScale < ONE_LINE;
 	const [fieldWidth, placeholderSize] = width < 360 ? ([56, "small"] as const) : ([66, "body"] as const);
 	// The amount typed in a name is not counted, so that nothing moves when it goes to its own field.

@@ -8,7 +8,8 @@ import { layout, radius, themedStyles } from "../../../../theme";
 import type { GridMetrics } from "../useGridMetrics";
 
 type Props = {
-	label: string;
+	/** Takes the title as it is shown, so that the spoken name holds the same words. */
+	label(title?: string): string;
 	slotName: string;
 	title?: string;
 	isToday: boolean;
@@ -28,9 +29,10 @@ function sizeFor(title: string, width: number): { fontSize: number; lineHeight: 
 
 export default function MealCell({ label, slotName, title, isToday, metrics, onPress }: Props): ReactNode {
 	const styles = useStyles();
+	const shown = title && hyphenate(title, metrics.textWidth / (SMALLEST * LETTER_WIDTH));
 	return (
 		<Tap
-			aria-label={label}
+			aria-label={label(shown)}
 			onPress={onPress}
 			style={[styles.cell, metrics.cell, title ? styles.planned : styles.empty, isToday && styles.today]}
 		>
@@ -47,7 +49,7 @@ export default function MealCell({ label, slotName, title, isToday, metrics, onP
 					android_hyphenationFrequency="normal"
 					style={[styles.title, sizeFor(title, metrics.textWidth)]}
 				>
-					{hyphenate(title, metrics.textWidth / (SMALLEST * LETTER_WIDTH))}
+					{shown}
 				</AppText>
 			) : (
 				<Icon name="add" tone="accent" size={20} />
