@@ -3,9 +3,10 @@ import type { Place } from "./place";
 type CoordinateProblem = "coordinatesUnreadable" | "coordinatesAmbiguous" | "latitudeRange" | "longitudeRange";
 
 const LONGEST = 500;
-const MAP_LINK = /(?:geo:|\/@|[?&](?:q|ll|query|coordinate)=)(-?\d+(?:\.\d+)?)(?:,|%2c)\+?(-?\d+(?:\.\d+)?)/;
-const AXIS_LABEL = /\b(?:lat(?:itude?)?|lng|lon(?:g(?:itude?)?)?)(?![a-z])\.?/g;
-const LONGITUDE_FIRST = /^\W*(?:lon|lng)/;
+const MAP_LINK = /(?:geo:|\/@|[?&#](?:q|ll|query|coordinate)=)(-?\d+(?:\.\d+)?)(?:,|%2c)\+?(-?\d+(?:\.\d+)?)/;
+const AXIS_LABEL = /\b(?:gps|lat(?:itude?)?|lng|lon(?:g(?:itude?)?)?)(?![a-z])\.?/g;
+const LONGITUDE_FIRST = /^\W*(?:gps\W*)?(?:lon|lng)/;
+const ELEVATION = /\([\d\s.,]+(?:ft|m|pi)\)\s*$/;
 const COMPASS_WORD = /(?<![a-z])(?:north|norte|nord|south|sud|sur|east|este|est|west|ouest|oeste)(?![a-z])/g;
 
 const isLetter = (token: string): boolean => /^[nsewo]$/.test(token);
@@ -60,7 +61,7 @@ function readAngle(tokens: string[]): { degrees: number; isLongitude?: boolean }
 export function parseCoordinates(text: string): Place | CoordinateProblem {
 	if (text.length > LONGEST) return "coordinatesUnreadable";
 	const labelled = inOneNotation(text);
-	const plain = labelled.replace(AXIS_LABEL, " ");
+	const plain = labelled.replace(AXIS_LABEL, " ").replace(ELEVATION, "");
 	if (/^\D*\d+,\d+(,\d+)?\D*$/.test(plain)) return "coordinatesAmbiguous";
 
 	const decimalMark = /\d\.\d/.test(plain) ? "\\." : ",";

@@ -17,6 +17,8 @@ const WORDS: [words: string, unit: Unit, times?: number][] = [
 	["oz, ounce, once, onza", "oz"],
 	["lb, pound, livre, libra", "lb"],
 	["fl oz, fluid oz, fluid ounce, oz liq, oz fl, once liquide, onces liquides, onza líquida, onzas líquidas", "floz"],
+	["qt", "floz", 32],
+	["gallon, gal, galón, galones", "floz", 128],
 	["pc, pce, piece, ea, each, unit, unité, morceau, morceaux, mcx, pz, pza, pieza, ud, unidad, unidades", "pcs"],
 	["dozen, doz, dz, douz, douzaine, docena", "pcs", 12],
 	["cup, tasse, taza", "cup"],

@@ -46,6 +46,7 @@ test.each([
 	["1/4 de taza de leche", "leche", 0.25, "cup"],
 	["3/4 of a cup of milk", "milk", 0.75, "cup"],
 	["a dozen eggs", "eggs", 12, "pcs"],
+	["1/2 gallon milk", "milk", 64, "floz"],
 	["12 eggs", "eggs", 12, "none"],
 	["Eggs x12", "Eggs", 12, "none"],
 	["Eggs×12", "Eggs", 12, "none"],
