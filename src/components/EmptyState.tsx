@@ -9,7 +9,7 @@ import { useIsLowScreen } from "./useIsLowScreen";
 type Props = { icon: IconName; title: string; message?: string; /** The button. */ children?: ReactNode };
 
 export default function EmptyState({ icon, title, message, children }: Props): ReactNode {
-	const low = useIsLowScreen();
+	const low = useIsLowScreen(600);
 	return (
 		<View style={styles.state}>
 			{!low && <Vignette icon={icon} />}

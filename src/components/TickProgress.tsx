@@ -7,9 +7,6 @@ import ProgressBar from "./ProgressBar";
 /** The screen width that the count and the filter need side by side: so much, and more for each digit of the total. */
 const NEEDS = { large: { base: 310, digit: 35 }, small: { base: 255, digit: 30 } };
 
-/** On a lower screen, the head scrolls away to leave room for the rows. */
-export const ROOM_TO_PIN = 500;
-
 type Props = { title: string; done: number; total: number; /** The filter's chip. */ children: ReactNode };
 
 /** The head of a list to tick. Its layout follows the total alone: a line that wrapped on a tick would move every row. */

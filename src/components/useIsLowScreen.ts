@@ -1,8 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-const LOW_HEIGHT = 500;
-
-/** True on a phone held sideways, where a drawing or a pinned head would push the words out of sight. */
-export function useIsLowScreen(): boolean {
-	return useWindowDimensions().height < LOW_HEIGHT;
+/** True where a drawing or a pinned head would push the words out of sight, as on a phone held sideways. */
+export function useIsLowScreen(heightNeeded = 500): boolean {
+	return useWindowDimensions().height < heightNeeded;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { parseCoordinates } from "../../domain/coordinates";
 import { ageText } from "../../i18n/ageText";
 import { useFormat } from "../../i18n/locale";
+import { placeFieldText } from "../../i18n/placeText";
 import Button from "../Button";
 import IconButton from "../IconButton";
 import { useLocator } from "../location/useLocator";
@@ -23,7 +24,7 @@ export default function PlaceField<Values extends FieldValues, Output>(props: Pr
 	const { status, locate, cancel } = useLocator();
 	const [staleAge, setStaleAge] = useState<string>();
 	const place = parseCoordinates(field.value);
-	const readAs = typeof place === "string" ? undefined : format.place(place, 6);
+	const readAs = typeof place === "string" ? undefined : placeFieldText(format, place);
 
 	const fillFromGps = async (): Promise<void> => {
 		const fix = await locate();

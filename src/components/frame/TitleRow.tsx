@@ -35,6 +35,6 @@ export default function TitleRow({ title, left, right }: Props): ReactNode {
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", minHeight: 56, paddingHorizontal: space.xs },
 	counterweight: { flexShrink: 10_000 },
-	title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+	title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs, paddingVertical: space.sm },
 	right: { flexDirection: "row", alignItems: "center", minWidth: TOUCH_SIZE },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Screen from "../../components/frame/Screen";
 import SectionHeading from "../../components/SectionHeading";
 import TripRow from "../../components/trip/TripRow";
@@ -9,6 +9,7 @@ import { selectIsWhole, selectTripsByPhase } from "../../store/selectors";
 import { layout } from "../../theme";
 import EndedTripCard from "./components/EndedTripCard";
 import HomeHeader, { HEADER_OVERLAP } from "./components/HomeHeader";
+import HomeScroll from "./components/HomeScroll";
 import InviteCard from "./components/InviteCard";
 import PremiumTilesCard from "./components/PremiumTilesCard";
 import ShortcutsRow from "./components/ShortcutsRow";
@@ -28,7 +29,7 @@ export default function HomeScreen(): ReactNode {
 
 	return (
 		<Screen>
-			<ScrollView bounces={false}>
+			<HomeScroll>
 				<HomeHeader canCreate={featured.length > 0} />
 				<View style={styles.cards}>
 					{featured.map((trip) => (
@@ -47,7 +48,7 @@ export default function HomeScreen(): ReactNode {
 						</View>
 					)}
 				</View>
-			</ScrollView>
+			</HomeScroll>
 		</Screen>
 	);
 }

@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import Button from "../../../../components/Button";
 import Chip from "../../../../components/Chip";
 import EmptyState from "../../../../components/EmptyState";
@@ -11,7 +11,8 @@ import { listProps } from "../../../../components/frame/listProps";
 import Screen from "../../../../components/frame/Screen";
 import MoreButton from "../../../../components/MoreButton";
 import { useDialogs } from "../../../../components/overlays/useDialogs";
-import TickProgress, { ROOM_TO_PIN } from "../../../../components/TickProgress";
+import TickProgress from "../../../../components/TickProgress";
+import { useIsLowScreen } from "../../../../components/useIsLowScreen";
 import { useGroceryLines } from "../../../../components/trip/useGroceryLines";
 import { useShareText } from "../../../../components/useShareText";
 import type { GroceryLine } from "../../../../domain/grocery/lines";
@@ -41,7 +42,7 @@ export default function GroceryScreen({ trip }: TripTabProps): ReactNode {
 		label: t("checklists.paste.title"),
 		onPress: () => setPasting(true),
 	} as const;
-	const pinned = useWindowDimensions().height >= ROOM_TO_PIN;
+	const pinned = !useIsLowScreen();
 	const lines = read ?? [];
 	const boughtKeys = new Set(lines.filter(({ bought }) => bought).map(({ key }) => key));
 	const [done, total] = [boughtKeys.size, lines.length];

@@ -10,7 +10,7 @@ import type { Counts } from "../../../../../domain/backup/snapshot";
 import { layout, space, themedStyles, usePalette } from "../../../../../theme";
 import { COUNTED } from "./backupText";
 import StageTitle from "./StageTitle";
-import { useRoomForScene } from "./useRoomForScene";
+import { useIsLowScreen } from "../../../../../components/useIsLowScreen";
 
 type Props = { title: string; detail: string; counts: Counts; added?: Counts };
 
@@ -27,7 +27,7 @@ export default function ContentsCard({ title, detail, counts, added }: Props): R
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { scene } = usePalette();
-	const roomy = useRoomForScene(700);
+	const roomy = !useIsLowScreen(700);
 	return (
 		<Card style={styles.card}>
 			{roomy && (

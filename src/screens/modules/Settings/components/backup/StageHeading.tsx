@@ -5,12 +5,12 @@ import type { IconName } from "../../../../../components/Icon";
 import Vignette from "../../../../../components/scene/Vignette";
 import { space } from "../../../../../theme";
 import StageTitle from "./StageTitle";
-import { useRoomForScene } from "./useRoomForScene";
+import { useIsLowScreen } from "../../../../../components/useIsLowScreen";
 
 export type StageHeadingProps = { icon: IconName; title: string; message: string };
 
 export default function StageHeading({ icon, title, message }: StageHeadingProps): ReactNode {
-	const roomy = useRoomForScene(560);
+	const roomy = !useIsLowScreen(560);
 	return (
 		<View style={styles.heading}>
 			{roomy && <Vignette icon={icon} />}
