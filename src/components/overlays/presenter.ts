@@ -9,7 +9,7 @@ export type Shown = { dialog: ReactElement; turn: number; onHidden?(): void };
  * invisible layer over the app. So there a dialog is hidden first, and nothing follows until iOS says that it is gone.
  */
 const REPORTS_HIDING = Platform.OS === "ios";
-const LONGEST_TAKEDOWN_MS = REPORTS_HIDING ? 1000 : 50;
+const LONGEST_TAKEDOWN_MS = 1000;
 
 /** Keeps one dialog on screen at a time, through `show`. */
 export function createPresenter(show: (shown?: Shown) => void): DialogHost["present"] {
@@ -24,7 +24,8 @@ export function createPresenter(show: (shown?: Shown) => void): DialogHost["pres
 		leaving = true;
 		await new Promise<void>((onHidden) => {
 			show(REPORTS_HIDING ? { dialog, turn, onHidden } : undefined);
-			setTimeout(onHidden, LONGEST_TAKEDOWN_MS);
+			if (REPORTS_HIDING) setTimeout(onHidden, LONGEST_TAKEDOWN_MS);
+			else onHidden();
 		});
 		leaving = false;
 		turn++;
