@@ -4,7 +4,9 @@ import { axesAt, distance, lensOf, middleOfMap, OVERSCAN, project, unproject, ty
 type Slide = { x: number; y: number; angle: number; scale: number };
 
 /** Points that a corner of the map may be out at rest, or else as a multiple of its movement in the last frame. */
-const TOLERANCE = { atRest: 1, moving: 3 };
+const TOLERANCE = { atRest: 1, moving: 3, rushing: 7 };
+/** Points a frame at which a corner is a blur. */
+const RUSH = 8;
 /** A slide also tilts and swells the names, which counts as the error that it makes over this many points. */
 const NAME_LENGTH = 150;
 
@@ -38,7 +40,8 @@ export function needsRedraw(drawn: View, before: View, view: View, size: Size): 
 		error = Math.max(error, distance(shown, corner));
 		speed = Math.max(speed, distance(project(lenses.before, direction), corner));
 	}
-	return error > Math.max(TOLERANCE.atRest, Math.min(TOLERANCE.moving * speed, OVERSCAN));
+	const frames = speed > RUSH ? TOLERANCE.rushing : TOLERANCE.moving;
+	return error > Math.max(TOLERANCE.atRest, Math.min(frames * speed, OVERSCAN));
 }
 
 /** Points a frame at which a sweep begins and ends. The gap keeps a movement near either from flickering. */
