@@ -49,11 +49,11 @@ test("Back closes the top layer only, and on iOS a sheet outlasts the dialog ove
 	expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test("a message that interrupts a menu waits for the menu to leave", async () => {
+test("a message that interrupts a menu replaces it, and on iOS waits for it to leave", async () => {
 	const dialogs = mount();
 	await act(async () => void dialogs.menu("Add photo", []));
 	await act(async () => void dialogs.tell("Storage is full"));
-	expect(screen.queryByText("Storage is full")).toBeNull();
+	expect(screen.queryAllByText("Storage is full")).toHaveLength(ios ? 0 : 1);
 	await finishHiding();
 	await pass();
 	expect(screen.getByText("Storage is full")).toBeOnTheScreen();
@@ -77,4 +77,13 @@ test("an answer arrives even if the phone never reports the dialog gone", async 
 	await pressBack();
 	await pass(1000);
 	expect(answered).toHaveBeenCalled();
+});
+
+test("a choice takes effect as soon as its menu is gone, before anything else can be tapped", async () => {
+	const dialogs = mount();
+	const onPress = jest.fn();
+	await act(async () => void dialogs.menu("Checklist", [{ icon: "add", label: "Canoe", onPress }]));
+	await act(async () => fireEvent.press(control("Canoe")));
+	await finishHiding();
+	expect(onPress).toHaveBeenCalledTimes(1);
 });
