@@ -53,7 +53,7 @@ export function nextSunText(t: TFunction, format: Format, { kind, time }: SkyEve
 	return t(`sky.sun.next.${kind}`, { when });
 }
 
-export function litText(t: TFunction, format: Format, { fraction }: MoonPhase): string {
+export function litText(t: TFunction, format: Format, { fraction }: Pick<MoonPhase, "fraction">): string {
 	return t("sky.moon.lit", { percent: format.number(fraction, { style: "percent", maximumFractionDigits: 0 }) });
 }
 

@@ -5,6 +5,7 @@ import type { NextCrossing } from "../../../../../domain/starMap/nextCrossing";
 import type { Sky } from "../../../../../domain/starMap/skyNow";
 import type { SkyObject } from "../../../../../domain/starMap/skyObject";
 import type { Format } from "../../../../../i18n/format";
+import { litText } from "../../../../../i18n/skyText";
 
 /** "Southeast, 34° up" */
 export function positionText(t: TFunction, { azimuth, altitude }: SkyPosition): string {
@@ -17,7 +18,7 @@ export function positionText(t: TFunction, { azimuth, altitude }: SkyPosition): 
 export function kindText(t: TFunction, format: Format, sky: Sky, object: SkyObject): string {
 	const facts: (string | undefined)[] = [t(`starMap.kinds.${object.kind}`)];
 	if (object.kind === "moon") {
-		facts.push(t("starMap.lit", { share: format.number(sky.moonFraction, { style: "percent" }) }));
+		facts.push(litText(t, format, { fraction: sky.moonFraction }));
 	} else if (object.kind === "star") {
 		// Arcturus, at −0.04, must not read "-0.0".
 		const tenths = Math.round(object.magnitude * 10) || 0;
